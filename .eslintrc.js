@@ -17,6 +17,6 @@ module.exports = {
     { files: nodeCode, env: { node: true } },
     { files: ["e2e/**", "bench/**"], env: { browser: true } },
     { files: ["test/**"], env: { jest: true, node: true } },
-    { files: ["./*.js", "plugins/**"], env: { node: true } },
+    { files: ["./*.js"], env: { node: true } },
   ],
 };
