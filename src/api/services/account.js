@@ -1,0 +1,25 @@
+import { Failure } from "@utils/failure";
+import { bodyWith } from "../failures";
+import { bearerOf } from "../http";
+import { paths } from "../paths";
+
+export const accountCalls = (http) => ({
+  requestCode: (email, language) =>
+    http
+      .post(paths.requestCode, { email, language })
+      .then(bodyWith("resendInSeconds")),
+
+  verifyCode: (email, code) =>
+    http.post(paths.verify, { email, code }).then(bodyWith("accessToken")),
+
+  revoke: (session) =>
+    http.post(paths.signOut, undefined, {
+      headers: { Authorization: bearerOf(session), "Content-Type": false },
+    }),
+
+  deleteAccount: async (userId) => {
+    const { status } = await http.delete(paths.account, { userId });
+    // A wipe follows, so a Wi-Fi portal's 200 must not pass as confirmation.
+    if (status !== 204) throw new Failure("unreachable");
+  },
+});
