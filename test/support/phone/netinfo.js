@@ -1,0 +1,17 @@
+export const network = { isConnected: true, listeners: new Set(), options: {} };
+
+export const setOnline = (isConnected) => {
+  network.isConnected = isConnected;
+  network.listeners.forEach((listener) => listener({ isConnected }));
+};
+
+export default {
+  configure: (options) => {
+    network.options = options;
+  },
+  addEventListener: (listener) => {
+    network.listeners.add(listener);
+    listener({ isConnected: network.isConnected });
+    return () => network.listeners.delete(listener);
+  },
+};
