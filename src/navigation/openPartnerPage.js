@@ -1,0 +1,4 @@
+import routes from "./routes";
+
+export default (url, navigation) =>
+  navigation.navigate(routes.partnerPage, { url });
