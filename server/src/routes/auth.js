@@ -1,0 +1,115 @@
+import { CODE_LENGTH } from "../accounts/sign-in.js";
+import { codeMail } from "../mail/code-mail.js";
+import { errorReplies, noContent, object, signedIn } from "./schemas.js";
+
+const CHECKS_PER_CODE_REQUEST = 5;
+
+const email = { type: "string", maxLength: 254, format: "email" };
+
+const sessionReply = object({
+  userId: { type: "string" },
+  email: { type: "string" },
+  accessToken: { type: "string" },
+  expiresAt: { type: "string", format: "date-time" },
+});
+
+async function tidyEmail({ body }) {
+  if (typeof body?.email === "string") {
+    body.email = body.email.trim().toLowerCase();
+  }
+}
+
+export default async function authRoutes(
+  app,
+  { signIn, sessions, codeRequestsPerHour },
+) {
+  app.post(
+    "/auth/request-code",
+    {
+      config: { rateLimit: { max: codeRequestsPerHour } },
+      preValidation: tidyEmail,
+      schema: {
+        summary: "Mail a sign-in code",
+        body: object(
+          { email },
+          {
+            language: {
+              type: "string",
+              enum: Object.keys(codeMail),
+              default: "en",
+            },
+          },
+        ),
+        response: {
+          200: object({ resendInSeconds: { type: "integer" } }),
+          ...errorReplies(
+            "invalid_request",
+            "too_large",
+            "resend_too_soon",
+            "too_many_requests",
+            "mail_unavailable",
+          ),
+        },
+      },
+    },
+    ({ body }) => signIn.requestCode(body.email, body.language),
+  );
+
+  app.post(
+    "/auth/verify",
+    {
+      config: {
+        rateLimit: { max: codeRequestsPerHour * CHECKS_PER_CODE_REQUEST },
+      },
+      preValidation: tidyEmail,
+      schema: {
+        summary: "Trade a code for a session, making the account if it is new",
+        body: object({
+          email,
+          code: { type: "string", pattern: `^[0-9]{${CODE_LENGTH}}$` },
+        }),
+        response: {
+          200: sessionReply,
+          ...errorReplies(
+            "invalid_request",
+            "too_large",
+            "wrong_code",
+            "code_expired",
+            "too_many_tries",
+            "too_many_requests",
+          ),
+        },
+      },
+    },
+    ({ body }) => signIn.verify(body.email, body.code),
+  );
+
+  app.post(
+    "/auth/refresh",
+    {
+      config: { allowExpiredToken: true },
+      schema: {
+        summary: "Trade a token, even an expired one, for a new one",
+        security: signedIn,
+        response: { 200: sessionReply, ...errorReplies("unauthorized") },
+      },
+    },
+    ({ session }) => sessions.refresh(session),
+  );
+
+  app.post(
+    "/auth/sign-out",
+    {
+      config: { allowExpiredToken: true },
+      schema: {
+        summary: "End this session",
+        security: signedIn,
+        response: { 204: noContent, ...errorReplies("unauthorized") },
+      },
+    },
+    async ({ session }, reply) => {
+      await sessions.end(session);
+      return reply.code(204).send();
+    },
+  );
+}
