@@ -19,10 +19,10 @@ import securityHeaders from "./plugins/security-headers.js";
 import sweeper from "./plugins/sweeper.js";
 import { createQuota } from "./quota/quota.js";
 import accountRoutes from "./routes/account.js";
-import authRoutes from "./routes/auth.js";
 import chatRoutes from "./routes/chat.js";
 import { formats } from "./routes/formats.js";
 import healthRoutes from "./routes/health.js";
+import signInRoutes from "./routes/sign-in.js";
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -87,12 +87,11 @@ export async function buildApp({
   await app.register(sweeper, { stores: [counters, sessions, signIn, quota] });
 
   await app.register(healthRoutes);
-  await app.register(authRoutes, {
+  await app.register(signInRoutes, {
     signIn,
-    sessions,
     codeRequestsPerHour: env.CODE_REQUESTS_PER_HOUR,
   });
-  await app.register(accountRoutes, { accounts, quota });
+  await app.register(accountRoutes, { accounts, sessions, quota });
   await app.register(chatRoutes, {
     assistant,
     quota,

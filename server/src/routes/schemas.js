@@ -12,6 +12,13 @@ export const object = (required, optional = {}) => ({
 
 export const noContent = { type: "null", description: "Done" };
 
+export const sessionReply = object({
+  userId: { type: "string" },
+  email: { type: "string" },
+  accessToken: { type: "string" },
+  expiresAt: { type: "string", format: "date-time" },
+});
+
 export const quotaFields = {
   remaining: { type: "integer", description: "Messages left today" },
   resetsAt: { type: "string", format: "date-time" },

@@ -1,17 +1,10 @@
 import { CODE_LENGTH } from "../accounts/sign-in.js";
 import { codeMail } from "../mail/code-mail.js";
-import { errorReplies, noContent, object, signedIn } from "./schemas.js";
+import { errorReplies, object, sessionReply } from "./schemas.js";
 
 const CHECKS_PER_CODE_REQUEST = 5;
 
 const email = { type: "string", maxLength: 254, format: "email" };
-
-const sessionReply = object({
-  userId: { type: "string" },
-  email: { type: "string" },
-  accessToken: { type: "string" },
-  expiresAt: { type: "string", format: "date-time" },
-});
 
 async function tidyEmail({ body }) {
   if (typeof body?.email === "string") {
@@ -19,9 +12,9 @@ async function tidyEmail({ body }) {
   }
 }
 
-export default async function authRoutes(
+export default async function signInRoutes(
   app,
-  { signIn, sessions, codeRequestsPerHour },
+  { signIn, codeRequestsPerHour },
 ) {
   app.post(
     "/auth/request-code",
@@ -82,34 +75,5 @@ export default async function authRoutes(
       },
     },
     ({ body }) => signIn.verify(body.email, body.code),
-  );
-
-  app.post(
-    "/auth/refresh",
-    {
-      config: { allowExpiredToken: true },
-      schema: {
-        summary: "Trade a token, even an expired one, for a new one",
-        security: signedIn,
-        response: { 200: sessionReply, ...errorReplies("unauthorized") },
-      },
-    },
-    ({ session }) => sessions.refresh(session),
-  );
-
-  app.post(
-    "/auth/sign-out",
-    {
-      config: { allowExpiredToken: true },
-      schema: {
-        summary: "End this session",
-        security: signedIn,
-        response: { 204: noContent, ...errorReplies("unauthorized") },
-      },
-    },
-    async ({ session }, reply) => {
-      await sessions.end(session);
-      return reply.code(204).send();
-    },
   );
 }
