@@ -7,17 +7,18 @@ const OWED_MS = 6000;
 
 /** Gives the engine to one run at a time, and keeps runs' results apart. */
 export function createRecogniser(engine, os) {
+  // A phone's events name no run. A browser makes a recogniser for each.
+  const sharesEvents = os !== "web";
   let run = null;
   let busy = false;
   let waiting = null;
   let lastHeard = { words: [], until: 0 };
 
-  // A phone's events name no run. A browser makes a recogniser for each.
   function isLeftover({ text, isFinal }, ready) {
     const repeats =
       Date.now() < lastHeard.until &&
       beginsWith(plainWordsOf(text), lastHeard.words);
-    return os !== "web" && (isFinal ? repeats || !ready : repeats && !ready);
+    return sharesEvents && (isFinal ? repeats || !ready : repeats && !ready);
   }
 
   function begin({ options, handlers }) {
@@ -25,7 +26,7 @@ export function createRecogniser(engine, os) {
     run?.unsubscribe();
     waiting = null;
     busy = true;
-    run = startRun(engine, options, {
+    run = startRun({ engine, sharesEvents }, options, {
       ...handlers,
       isLeftover: (result, ready) => !heard && isLeftover(result, ready),
       onResult(result) {

@@ -11,7 +11,7 @@ const SETTLE_MS = 60;
  * `onEnd(error)` comes once, unless the run is aborted. Results may still
  * follow it. `onSettled` comes when the engine is free for another run.
  */
-export function startRun(engine, options, handlers) {
+export function startRun({ engine, sharesEvents }, options, handlers) {
   const timer = createTimer();
   let markClosed;
   const closed = new Promise((resolve) => (markClosed = resolve));
@@ -20,6 +20,7 @@ export function startRun(engine, options, handlers) {
   let over = false;
   let aborted = false;
   let error = null;
+  let foreignEndDue = false;
   let subscriptions = [];
 
   const abortEngine = () => attempt(() => engine.abort());
@@ -84,19 +85,23 @@ export function startRun(engine, options, handlers) {
       handlers.onResult(result);
     },
     error(event) {
-      if (!over && !error && event?.error !== "aborted") {
+      if (event?.error === "aborted") {
+        // A phone answers every abort with this error, and then an end.
+        foreignEndDue = sharesEvents && !over;
+      } else if (!over && !error) {
         error = event?.error ?? "unknown";
         timer.set(END_LIMIT_MS, cutOff);
       }
     },
     end() {
-      // An end that nobody asked for may be an older run's, with this one
-      // still recording.
-      const unasked = !over && !stopped;
-      markClosed();
-      end(SETTLE_MS);
-      if (unasked) {
-        abortEngine();
+      if (foreignEndDue) {
+        foreignEndDue = false;
+      } else if (sharesEvents && !over && !stopped) {
+        // This end may be an older run's, with this one still recording.
+        cutOff();
+      } else {
+        markClosed();
+        end(SETTLE_MS);
       }
     },
   };

@@ -16,8 +16,9 @@ export function createListeningTurn({ mode, justSpoken, onPause, onNothing }) {
   const withoutEcho = justSpoken ? createEchoFilter(justSpoken) : null;
   let patience = PATIENCE[mode];
   let openedAt = Date.now();
+  let heardWords = false;
 
-  function wait(heardWords) {
+  function wait() {
     if (!patience) {
       return;
     }
@@ -29,16 +30,17 @@ export function createListeningTurn({ mode, justSpoken, onPause, onNothing }) {
     }
   }
 
-  wait(false);
+  wait();
   return {
     opened() {
       openedAt = Date.now();
-      wait(false);
+      wait();
     },
     /** Returns the traveller's own words. */
     hear(text) {
       const own = withoutEcho ? withoutEcho(text, Date.now() - openedAt) : text;
-      wait(own !== "");
+      heardWords = own !== "";
+      wait();
       return own;
     },
     stopClock() {

@@ -3,6 +3,7 @@ import { createTimer, pause } from "../guards";
 import { engineTag, sameLanguage } from "../languages";
 import { cutAt } from "../words";
 import { commandIn } from "./commands";
+import { createGate } from "./gate";
 import { createListeningTurn } from "./listeningTurn";
 import { createOutbox, REPLY_LIMIT_MS } from "./outbox";
 import { spokenText } from "./spokenText";
@@ -23,6 +24,7 @@ export const AT_REST = {
 
 /** The state machine: idle, listening, thinking, speaking. See docs/voice.md. */
 export function createVoiceLoop({ speech, access, chat, cue, ...app }) {
+  const gate = createGate(access, app.preferences);
   const outbox = createOutbox(chat);
   const replyLimit = createTimer();
   let state = AT_REST;
@@ -49,24 +51,12 @@ export function createVoiceLoop({ speech, access, chat, cue, ...app }) {
 
   const rest = (notice = null) => enter("idle", { notice });
 
-  function accessSettings() {
-    const { voiceLanguage, dictationConsent } = app.preferences();
-    return { language: engineTag(voiceLanguage), consented: dictationConsent };
-  }
-
   async function refuse(answer) {
     rest();
-    const { verdict, packOffered } =
-      answer.verdict === "ask" ? await access.ask(accessSettings()) : answer;
-    if (state.phase !== "idle") {
-      return;
+    const explanation = await gate.explain(answer);
+    if (state.phase === "idle") {
+      update(explanation);
     }
-    const notices = { allowed: "holdAgain", ask: "denied" };
-    update(
-      verdict === "consent"
-        ? { consent: { packOffered } }
-        : { notice: notices[verdict] ?? verdict },
-    );
   }
 
   function open(answer, justSpoken) {
@@ -75,7 +65,6 @@ export function createVoiceLoop({ speech, access, chat, cue, ...app }) {
     } else if (state.microphone === "closing") {
       rest("notCaught");
     } else {
-      const { language } = accessSettings();
       listening = createListeningTurn({
         mode: state.mode,
         justSpoken,
@@ -85,14 +74,14 @@ export function createVoiceLoop({ speech, access, chat, cue, ...app }) {
           rest();
         },
       });
-      speech.start({ language, onDevice: answer.onDevice });
+      speech.start(answer);
     }
   }
 
   async function listen(mode) {
     const stands = enter("listening", { mode, microphone: "opening" });
     cue("pressed");
-    const answer = await access.check(accessSettings());
+    const answer = await gate.check();
     if (stands()) {
       open(answer);
     }
@@ -134,7 +123,7 @@ export function createVoiceLoop({ speech, access, chat, cue, ...app }) {
     const stands = await say({ text, language: reply.language });
     const goesOn = () => stands() && app.preferences().handsFree;
     const [answer] = goesOn()
-      ? await Promise.all([access.check(accessSettings()), pause(ECHO_GAP_MS)])
+      ? await Promise.all([gate.check(), pause(ECHO_GAP_MS)])
       : [];
     if (goesOn() && chat.obstacle()) {
       giveUp(chat.obstacle());
