@@ -24,7 +24,7 @@ function connectSources(env, log, transport) {
     const url = settings.url ?? source.home;
     // Only the partner's own address gives real prices.
     const sandbox = url !== source.home || Boolean(settings.sandbox);
-    if (sandbox && env.NODE_ENV === "production") {
+    if (sandbox && env.production) {
       log.warn({ partner: source.name }, "Sample prices are off in production");
       continue;
     }
@@ -42,8 +42,12 @@ function pageOf(offers, { sort, page }) {
 }
 
 /** Turns checked searches into priced offers and partner links. See docs/partners.md. */
-export function createPartners({ env, log, now = Date.now }) {
-  const dispatcher = new Agent();
+export function createPartners({
+  env,
+  log,
+  now = Date.now,
+  dispatcher = new Agent(),
+}) {
   const deadlineMs = env.PARTNER_DEADLINE_MS;
   const sources = connectSources(env, log, { dispatcher, deadlineMs, now });
 
@@ -53,7 +57,7 @@ export function createPartners({ env, log, now = Date.now }) {
 
     const found = await source.search(search, traveller, account);
     const sample = account.sandbox || Boolean(found.sample);
-    if (sample && env.NODE_ENV === "production") {
+    if (sample && env.production) {
       log.warn({ partner: source.name }, "Sample prices were dropped");
       return unpriced("searchOnly");
     }
