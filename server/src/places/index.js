@@ -1,0 +1,10 @@
+export { airlineName } from "./airlines.js";
+export { distanceKm } from "./distance.js";
+export { fold } from "./fold.js";
+export { placeByCode, placesNamed, placesNear } from "./lookup.js";
+export { chooseNamesake } from "./namesakes.js";
+export { placeLabel, placeName, placeText } from "./naming.js";
+export { isQualifier } from "./qualifiers.js";
+export { resolvePlace, settledPlace } from "./resolve.js";
+export { MAX_NAME_WORDS } from "./row.js";
+export { cityOf, countryOf } from "./table.js";
