@@ -5,7 +5,12 @@ import { paths } from "./paths";
 
 const TIMEOUT_MS = 30_000;
 
-export const bearerOf = (session) => `Bearer ${session.accessToken}`;
+const bearerOf = (session) => `Bearer ${session.accessToken}`;
+
+/** Options for a POST with no body, which a 401 must not set off a refresh for. */
+export const asSession = (session) => ({
+  headers: { Authorization: bearerOf(session), "Content-Type": false },
+});
 
 /**
  * The app's one axios instance. A request that names a `userId` is sent with
@@ -24,9 +29,7 @@ export const createHttp = ({
   const renew = async (stale) => {
     try {
       const fresh = await http
-        .post(paths.refresh, undefined, {
-          headers: { Authorization: bearerOf(stale), "Content-Type": false },
-        })
+        .post(paths.refresh, undefined, asSession(stale))
         .then(bodyWith("accessToken"));
       if (sessions.current() === stale) await sessions.save(fresh);
     } catch (failure) {

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Failure } from "@utils/failure";
 import { conversationQueries } from "./conversations";
 import { failPendingMessages, messageQueries } from "./messages";
 import { createQueue } from "./queue";
@@ -31,7 +32,8 @@ export const createDatabases = () => {
   const connections = new Map();
 
   const connectionOf = (userId) => {
-    if (!connections.has(userId)) throw new Error("The database is closed.");
+    // A reply can arrive after its account was deleted.
+    if (!connections.has(userId)) throw new Failure("unauthorized");
     return connections.get(userId);
   };
 

@@ -12,6 +12,7 @@ export const createQueue = () => {
     try {
       return await result;
     } catch (cause) {
+      if (cause instanceof Failure) throw cause;
       throw new Failure("storage_failed", { cause });
     }
   };

@@ -13,7 +13,7 @@ const refusalFor = (status) =>
         remaining: 0,
         resetsAt: `${utcDay(1)}T00:00:00.000Z`,
       })
-    : refusal(status, CODES[status] ?? "internal");
+    : refusal(status, CODES[status] ?? "internal_error");
 
 /** The in-memory backend, on a real port. */
 export const startFakeBackend = async () => {

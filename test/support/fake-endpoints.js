@@ -6,6 +6,7 @@ export const CODE = "123456";
 const DAILY_LIMIT = 30;
 const DAY_MS = 86_400_000;
 const RESEND_SECONDS = 60;
+const MAX_TRIES = 5;
 
 export const utcDay = (daysFromNow = 0) =>
   new Date(Date.now() + daysFromNow * DAY_MS).toISOString().slice(0, 10);
@@ -73,8 +74,10 @@ export const createEndpoints = () => {
       const sent = codes.get(email);
       if (!sent) return refusal(400, "code_expired");
       sent.tries += 1;
-      if (sent.tries > 5) return refusal(429, "too_many_tries");
-      if (code !== CODE) return refusal(400, "wrong_code");
+      if (code !== CODE && sent.tries < MAX_TRIES)
+        return refusal(400, "wrong_code");
+      if (code !== CODE || sent.tries > MAX_TRIES)
+        return refusal(429, "too_many_tries");
       codes.delete(email);
       if (!users.has(email)) {
         users.set(email, {

@@ -1,6 +1,6 @@
 import { Failure } from "@utils/failure";
 import { bodyWith } from "../failures";
-import { bearerOf } from "../http";
+import { asSession } from "../http";
 import { paths } from "../paths";
 
 export const accountCalls = (http) => ({
@@ -12,10 +12,7 @@ export const accountCalls = (http) => ({
   verifyCode: (email, code) =>
     http.post(paths.verify, { email, code }).then(bodyWith("accessToken")),
 
-  revoke: (session) =>
-    http.post(paths.signOut, undefined, {
-      headers: { Authorization: bearerOf(session), "Content-Type": false },
-    }),
+  revoke: (session) => http.post(paths.signOut, undefined, asSession(session)),
 
   deleteAccount: async (userId) => {
     const { status } = await http.delete(paths.account, { userId });

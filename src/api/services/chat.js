@@ -1,3 +1,4 @@
+/* global TextEncoder -- built into Hermes */
 import { bodyWith } from "../failures";
 import { paths } from "../paths";
 
