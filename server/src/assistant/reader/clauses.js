@@ -1,0 +1,109 @@
+import { has, indexBefore } from "./spans.js";
+
+const ACTIONS = {
+  car: ["rents"],
+  luggage: ["stores"],
+  hotel: ["books", "lodges", "rents"],
+  tour: ["visits"],
+  transfer: ["books"],
+};
+const LINKS = ["and", "or", "with", "then"];
+const LEAD_IN = ["article", "quality", "hesitation", "cheapest", "direct"];
+
+const anyHas = (spans, ...tags) => spans.some((span) => has(span, ...tags));
+
+function isNegated(spans, at) {
+  if (has(spans[at - 1], "no") && !spans[at].afterPause) return true;
+  const skipped = [...LEAD_IN, "filler", "go", "in", "at", "own"];
+  const index = indexBefore(spans, at, skipped);
+  const between = spans.slice(index + 1, at + 1);
+  // "I can't find a hotel" is a request.
+  const isInability = /^can/.test(spans[index]?.words);
+  return (
+    has(spans[index], "not") &&
+    !isInability &&
+    !between.some((span) => span.afterPause)
+  );
+}
+
+/** "to my hotel" and "after the flight" mention a thing without asking for it. */
+function isIncidental(spans, at) {
+  const index = indexBefore(spans, at, ["article", "place"]);
+  const cue = spans[index];
+  if (has(cue, "own")) return true;
+  const isDefinite = index < at - 1 && !has(spans[index + 1], "one");
+  return has(cue, "near") || (isDefinite && has(cue, "to", "from", "in", "of"));
+}
+
+function mentionAt(spans, at, actions) {
+  const { category, thing, subject, sight } = spans[at].tags;
+  const isSight = subject || sight || spans[at].tags.place?.isSight;
+  const named = category ?? thing ?? (isSight ? "tour" : null);
+  if (!named) return null;
+  const lead = spans[indexBefore(spans, at, [...LEAD_IN, "place"])];
+  const acted = ACTIONS[named]?.some((action) => actions.has(action));
+  return {
+    at,
+    category: named,
+    sure: Boolean(category || acted),
+    listed: has(lead, "and", "then") && !isSight,
+    negated: isNegated(spans, at),
+    incidental: isIncidental(spans, at) && !(acted && named === "luggage"),
+  };
+}
+
+/** Every word for a category, with how firmly it asks for one. */
+export function findMentions(spans) {
+  const actions = new Set(spans.flatMap((span) => Object.keys(span.tags)));
+  const mentions = spans
+    .map((_, at) => mentionAt(spans, at, actions))
+    .filter((mention) => mention && !mention.negated);
+  const wanted = mentions.filter(({ incidental }) => !incidental);
+  if (!wanted.some(({ sure }) => sure)) {
+    const sure = mentions.filter((mention) => mention.sure);
+    const plain = wanted.filter(({ category }) => category !== "tour");
+    const best = [plain, sure, wanted].find((list) => list.length > 0);
+    return best?.filter(({ listed }, index) => listed || index === 0) ?? [];
+  }
+  return wanted.filter(({ sure, listed }) => sure || listed);
+}
+
+/** Where a new request begins between two mentions, or -1 when the second only describes the first. */
+function boundary(spans, previous, mention) {
+  for (let at = mention.at; at > previous.at; at -= 1) {
+    if (has(spans[at], ...LINKS) || spans[at].afterPause) return at;
+  }
+  return -1;
+}
+
+const reachOf = (spans) =>
+  spans.findLast((span) => span.tags.place?.known)?.tags.place.known;
+
+/** Cuts the message into one clause for each thing asked for. */
+export function splitClauses(spans, mentions) {
+  const heads = [];
+  let previous;
+  for (const [index, mention] of mentions.entries()) {
+    const head = heads.at(-1);
+    const from = previous ? boundary(spans, previous, mention) : 0;
+    const between = previous ? spans.slice(previous.at, mention.at) : [];
+    if (anyHas(between, "correction")) {
+      head.category = mention.category;
+    } else if (from >= 0 && head?.category !== mention.category) {
+      heads.push({ from, category: mention.category });
+    } else if (from >= 0 && anyHas(between, "and", "then")) {
+      const first = reachOf(spans.slice(head.from, from));
+      const second = reachOf(spans.slice(mention.at, mentions[index + 1]?.at));
+      const sameSentence = spans[previous.at].sentence === spans[from].sentence;
+      const isRoute = anyHas(spans.slice(head.from, from), "to", "in");
+      if (first && second && first !== second && sameSentence && isRoute) {
+        heads.push({ from, category: mention.category });
+      }
+    }
+    previous = mention;
+  }
+  return heads.map(({ from, category }, index) => ({
+    category,
+    spans: spans.slice(from, heads[index + 1]?.from),
+  }));
+}

@@ -1,0 +1,128 @@
+import { distanceKm, resolvePlace } from "../../places/index.js";
+import { emptySearch, MAX_SEARCHES, ROUTE_CATEGORIES } from "../plan.js";
+import { findMentions, splitClauses } from "./clauses.js";
+import { applyClause, carryOver, wayBack } from "./search.js";
+import { has } from "./spans.js";
+
+const TRAIN_RANGE_KM = 400;
+const DETAILS = `date nights shift extension total adults children companions joining ages rooms
+  direct anyStops cheapest showMore oneWay money`.split(/\s+/);
+
+const noSearch = (intent, trip) => ({ intent, searches: [], trip });
+const found = (searches) => ({
+  intent: "search",
+  searches: searches.slice(0, MAX_SEARCHES),
+});
+
+function meansFor({ origin, destination }, locale) {
+  if (!origin || !destination) return "flight";
+  const [from, to] = [origin, destination].map((text) =>
+    resolvePlace(text, { locale }),
+  );
+  return (distanceKm(from, to) ?? Infinity) < TRAIN_RANGE_KM ? "train" : "flight";
+}
+
+function summarise(spans) {
+  const says = (...tags) => spans.some((span) => has(span, ...tags));
+  const places = spans.flatMap((span) => span.tags.place ?? []);
+  return { says, places, known: places.filter((place) => place.known) };
+}
+
+/** "a room" or "my bags" is a search only in talk of travel. */
+function requestsIn(spans, { searches, trip }, { says, places, known }) {
+  const mentions = findMentions(spans);
+  const task = spans.findIndex((span) => has(span, "otherTask"));
+  const [first] = mentions;
+  if (task >= 0 && !(first?.sure && first.at < task && known.length > 0)) return [];
+  const isOngoing = searches.length > 0;
+  if (!first || (first.incidental && isOngoing && !says("also"))) return [];
+  if (first.sure && spans[first.at].tags.category) return mentions;
+  if (says("otherTopic")) return [];
+  if (first.sure) return mentions;
+  const isAnswer = isOngoing && !first.listed && !says("instead");
+  const isMinor = ["tour", "flight"].includes(first.category) || /^stay/.test(spans[first.at].words);
+  const isOpen = searches.some((search) => !search.destination);
+  if (isAnswer && (isOpen || (isMinor && first.category !== "tour"))) return [];
+  const isTravel =
+    isOngoing || trip || known.length > 0 || says("travel", "nights", "total", "rooms") ||
+    (says("date") && first.category !== "tour") ||
+    places.some((place) => !place.isAddress && !place.isLoose && !isMinor) ||
+    spans.every((span) => Object.keys(span.tags).length > 0);
+  return isTravel ? mentions : [];
+}
+
+function searchesForClauses(clauses, spans, state, settings) {
+  const last = state.searches.at(-1) ?? state.trip;
+  const results = [];
+  for (const { category, spans: own } of clauses) {
+    const same = state.searches.find((search) => search.category === category);
+    const base = results.at(-1) ?? same ?? last;
+    const isAdded = has(own[0], "also", "then") && !own.some((span) => has(span, "instead"));
+    const isOnward =
+      Boolean(base?.destination) &&
+      category !== "transfer" &&
+      (own.some((span) => has(span, "then")) || (isAdded && base.category !== category));
+    const known = carryOver(base, category);
+    results.push(...applyClause(own, known, { ...settings, isOnward }));
+  }
+  if (clauses.length === 1) return results;
+  // "a flight and a hotel in Lisbon on 12 May": what comes last is shared too.
+  return results.map((search) => {
+    const [whole] = applyClause(spans, emptySearch(search.category), settings);
+    const shared = carryOver({ ...whole, category: "flight" }, search.category);
+    const filled = Object.entries(search).filter(([, value]) => value !== null);
+    return { ...shared, ...Object.fromEntries(filled) };
+  });
+}
+
+function reversed(spans, route, category, settings) {
+  const rest = spans.filter((span) => !has(span, "wayBack", "return"));
+  const back = { ...wayBack(route), category: category ?? route.category };
+  const [search] = applyClause(rest, back, { ...settings, asked: [] });
+  return found([{ ...search, month: null }]);
+}
+
+function withoutCategory(spans, state, settings, { says, places, known }) {
+  if (says("otherTask", "otherTopic")) return noSearch("offTopic");
+  const isAsked = settings.asked.length > 0;
+  const namesPlace =
+    known.length > 0 ||
+    places.some((place) => (place.isLoose ? isAsked : !place.isAddress || isAsked));
+  const hasDetail = namesPlace || says(...DETAILS) || (isAsked && says("number"));
+  const isPolite = says("thanks", "greeting") && !hasDetail;
+  if (isPolite && !says("travel")) return noSearch(says("thanks") ? "thanks" : "greeting");
+  if (state.searches.length > 0) {
+    const staysOn = says("preference", "quality", "time", "airline", "travel", "books", "spot", "ticket", "thing", "category");
+    if (!hasDetail && !staysOn) return noSearch("offTopic");
+    return found(state.searches.flatMap((search) => applyClause(spans, search, settings)));
+  }
+  const [trip] = applyClause(spans, state.trip ?? emptySearch(null), settings);
+  const isJourney = says("travel", "ticket") || (says("go", "leave") && known.some((place) => place.known.wellKnown));
+  const isRoute = trip.origin && trip.destination && (known.length > 1 || isJourney || state.trip);
+  if (isRoute || (isJourney && namesPlace && (trip.destination || trip.origin))) {
+    return found([{ ...trip, category: meansFor(trip, settings.locale) }]);
+  }
+  const isAllUnderstood = spans.every((span) => Object.keys(span.tags).length > 0);
+  const isTravel = says("travel") || (known.length > 0 && isAllUnderstood);
+  return isTravel ? noSearch("travelTalk", trip) : noSearch("offTopic");
+}
+
+/**
+ * Reads one message against the conversation: its last `searches`, its last
+ * `route`, and a `trip` whose details came before any category.
+ */
+export function readTurn(spans, state, settings) {
+  const summary = summarise(spans);
+  const mentions = requestsIn(spans, state, summary);
+  const isShort = summary.known.length === 0;
+  if (summary.says("whichCheapest") && state.searches.length > 0 && isShort) {
+    return noSearch("whichCheapest");
+  }
+  const means = mentions.find(({ category }) => ROUTE_CATEGORIES.includes(category));
+  const isBack = means && has(spans[means.at + 1], "return") && !summary.says("date");
+  if (state.route?.destination && isShort && (summary.says("wayBack") || isBack)) {
+    return reversed(spans, state.route, means?.category, settings);
+  }
+  if (mentions.length === 0) return withoutCategory(spans, state, settings, summary);
+  return found(searchesForClauses(splitClauses(spans, mentions), spans, state, settings));
+}
