@@ -16,6 +16,8 @@ const renderBin = () => (
 const ConversationRow = ({ conversation, onOpen, onDelete }) => {
   const { t, i18n } = useTranslation();
   const swipeable = useRef(null);
+  // In a browser, the mouse drag that swipes a row also ends in a click on it.
+  const swiping = useRef(false);
   const { id, title, updatedAt } = conversation;
   const askToDelete = () => {
     swipeable.current.close();
@@ -26,14 +28,16 @@ const ConversationRow = ({ conversation, onOpen, onDelete }) => {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
       onSwipeableOpen={askToDelete}
+      onSwipeableClose={() => (swiping.current = false)}
       touchAction="pan-y"
     >
       <ListRow
         icon={MessageCircle}
         title={title}
         details={[formatDay(updatedAt, i18n.language)]}
-        onPress={() => onOpen(id)}
+        onPress={() => swiping.current || onOpen(id)}
         removeLabel={t("conversations.deleteNamed", { title })}
         onRemove={askToDelete}
         removeTestID="conversation-delete"

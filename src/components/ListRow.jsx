@@ -1,5 +1,4 @@
 import { StyleSheet, Text, View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
 import { Trash } from "@assets/icons";
 import { colors, spacing, text } from "@assets/theme";
 import { joinFacts } from "@utils/cardText";
@@ -12,6 +11,7 @@ const ListRow = ({
   icon,
   title,
   details,
+  footnotes = [],
   figure = null,
   removeLabel,
   onRemove,
@@ -20,8 +20,7 @@ const ListRow = ({
 }) => (
   <View style={styles.row}>
     <Tappable
-      as={Pressable}
-      aria-label={joinFacts([title, figure, ...details], ", ")}
+      aria-label={joinFacts([title, figure, ...details, ...footnotes], ", ")}
       style={styles.main}
       {...props}
     >
@@ -33,6 +32,11 @@ const ListRow = ({
         </View>
         {details.map((line) => (
           <Text key={line} style={text.detail}>
+            {line}
+          </Text>
+        ))}
+        {footnotes.map((line) => (
+          <Text key={line} style={styles.footnote}>
             {line}
           </Text>
         ))}
@@ -59,13 +63,9 @@ const styles = StyleSheet.create({
   },
   main: { flex: 1, flexDirection: "row", gap: spacing.md, paddingVertical: 10 },
   words: { flex: 1 },
-  titleLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
-  title: { ...text.heading, flexShrink: 1 },
+  titleLine: { flexDirection: "row", columnGap: spacing.sm },
+  footnote: { ...text.caption, marginTop: 2 },
+  title: { ...text.heading, flex: 1 },
   bin: { marginLeft: spacing.xs },
 });
 

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native-gesture-handler";
 import categoryIcons from "@assets/categoryIcons";
 import useOpenPartner from "@hooks/useOpenPartner";
 import { describeCard, joinFacts } from "@utils/cardText";
@@ -15,16 +16,20 @@ const SavedRow = ({ item, onRemove }) => {
   });
   return (
     <ListRow
-      role="link"
+      // In a browser this Pressable responds only while its role is "button".
+      as={Pressable}
       icon={categoryIcons[item.category]}
       title={item.name}
       figure={price}
-      details={[
-        ...trip,
-        ...terms,
-        joinFacts([item.partnerName, item.priceKind === "estimate" && label]),
+      details={trip}
+      footnotes={[
+        joinFacts([
+          ...terms,
+          item.priceKind === "estimate" && label,
+          item.partnerName,
+        ]),
         joinFacts([savedOn, price && t("saved.priceThen")]),
-      ].filter(Boolean)}
+      ]}
       onPress={() => openPartner(item.partnerUrl)}
       onLongPress={() => onRemove(item)}
       removeLabel={t("card.unsave", { name: item.name })}

@@ -34,6 +34,7 @@ const Sheet = ({ visible, title, onClose, children }) => {
         />
         <View
           onAccessibilityEscape={onClose}
+          testID="sheet"
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>

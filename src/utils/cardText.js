@@ -17,12 +17,13 @@ const routeLine = ({ origin, destination, stops, name }, t) => {
   ]);
 };
 
-const datesLine = ({ startAt, endAt, origin }, t, language) => {
-  if (!startAt) return "";
+const dateLines = ({ startAt, endAt, origin }, t, language) => {
+  if (!startAt) return [];
   const start = formatPlaceTime(startAt, language);
-  if (!endAt || endAt === startAt) return start;
+  if (!endAt) return [start];
   const end = formatPlaceTime(endAt, language);
-  return origin ? t("card.withReturn", { start, end }) : `${start} – ${end}`;
+  if (origin) return [start, t("card.return", { end })];
+  return [end === start ? start : `${start} – ${end}`];
 };
 
 const basisLine = ({ priceBasis }, t) => {
@@ -43,7 +44,7 @@ const taxesLine = ({ extraTaxes }, t, language) =>
 
 /** Words a card or a saved item. What the partner left out gives no line. */
 export const describeCard = (card, t, language) => ({
-  trip: [routeLine(card, t), datesLine(card, t, language)].filter(Boolean),
+  trip: [routeLine(card, t), ...dateLines(card, t, language)].filter(Boolean),
   terms: [basisLine(card, t), taxesLine(card, t, language)].filter(Boolean),
   caution: card.nearbyDate ? t("card.nearbyDate") : null,
   price:

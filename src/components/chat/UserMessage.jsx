@@ -19,9 +19,7 @@ const UserMessage = ({ message, canRetry, onRetry }) => {
       {message.status === "failed" && (
         <View style={styles.failure}>
           <View style={styles.cause}>
-            <FieldError
-              message={errorText(message.errorCode ?? "interrupted")}
-            />
+            <FieldError message={errorText(message.errorCode)} />
           </View>
           <Tappable
             aria-label={t("common.retry")}

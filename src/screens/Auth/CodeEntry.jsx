@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Text } from "react-native";
+import { ActivityIndicator, StyleSheet, Text } from "react-native";
 import Toast from "react-native-toast-message";
-import { colors, text } from "@assets/theme";
+import { colors, spacing, text } from "@assets/theme";
 import CodeBoxes from "@components/CodeBoxes";
 import FieldError from "@components/FieldError";
 import PillButton from "@components/PillButton";
@@ -74,9 +74,12 @@ const CodeEntry = ({ navigation, route }) => {
           testID="code-retry"
         />
       )}
+      <Text style={styles.wait} testID="code-wait">
+        {seconds > 0 ? t("code.resendIn", { seconds }) : t("code.missing")}
+      </Text>
       <PillButton
-        variant="plain"
-        label={seconds > 0 ? t("code.resendIn", { seconds }) : t("code.resend")}
+        variant="secondary"
+        label={t("code.resend")}
         disabled={busy || seconds > 0}
         onPress={resend}
         testID="code-resend"
@@ -84,5 +87,9 @@ const CodeEntry = ({ navigation, route }) => {
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  wait: { ...text.detail, marginTop: spacing.lg, textAlign: "center" },
+});
 
 export default CodeEntry;
