@@ -5,7 +5,8 @@ const DAY_MS = 86_400_000;
 const SATURDAY = 6;
 
 const pad = (number, width = 2) => String(number).padStart(width, "0");
-const isoDay = (year, month, day) => `${pad(year, 4)}-${pad(month)}-${pad(day)}`;
+const isoDay = (year, month, day) =>
+  `${pad(year, 4)}-${pad(month)}-${pad(day)}`;
 const partsOf = (date) => date.split("-").map(Number);
 
 function timeOf(date) {
@@ -36,7 +37,8 @@ function dayInMonth(date, monthsAhead, day) {
 
 const firstFrom = (earliest, candidates) =>
   candidates.find((date) => date >= earliest && exists(date)) ??
-  candidates.find((date) => date >= earliest);
+  candidates.find((date) => date >= earliest) ??
+  earliest;
 
 const weekdayFrom = (earliest, weekday) =>
   addDays(earliest, (weekday - weekdayOf(earliest) + 7) % 7);

@@ -48,7 +48,10 @@ function mentionAt(spans, at, actions) {
     sure: Boolean(category || acted),
     listed: has(lead, "and", "then") && !isSight,
     negated: isNegated(spans, at),
-    incidental: isIncidental(spans, at) && !(acted && named === "luggage"),
+    incidental:
+      isIncidental(spans, at) &&
+      !(acted && named === "luggage") &&
+      !(isSight && actions.has("ticket")),
   };
 }
 

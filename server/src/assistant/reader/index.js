@@ -15,7 +15,7 @@ function questionsIn(text, language) {
   if (!text.includes("?") && /\d/.test(text)) return [];
   const tokens = tokenize(text);
   const asked = [];
-  for (let at = 0; at < tokens.length; ) {
+  for (let at = 0; at < tokens.length;) {
     const phrase = longestPhrase(language.questions, tokens, at);
     if (phrase) asked.push(phrase.tags.asks);
     at += phrase?.length ?? 1;
@@ -24,8 +24,8 @@ function questionsIn(text, language) {
 }
 
 function remember(state, { searches, trip, language }) {
-  const route = searches.find(
-    ({ category }) => ROUTE_CATEGORIES.includes(category),
+  const route = searches.find(({ category }) =>
+    ROUTE_CATEGORIES.includes(category),
   );
   return {
     language,
@@ -43,7 +43,10 @@ function readMessage(text, lastReply, state, { today, locale }) {
     const { code } = expectedLanguage(hints);
     return { intent: "unknownLanguage", searches: [], language: code };
   }
-  const phrases = applyGrammar(tagSpans(tokens, language), { language, locale });
+  const phrases = applyGrammar(tagSpans(tokens, language), {
+    language,
+    locale,
+  });
   const spans = markPlaces(phrases, { text, language });
   const asked = lastReply ? questionsIn(lastReply, language) : [];
   const turn = readTurn(spans, state, { text, asked, today, locale });

@@ -1,4 +1,8 @@
-import { MAX_NAME_WORDS, placesNamed } from "../../places/index.js";
+import {
+  MAX_NAME_WORDS,
+  placeByCode,
+  placesNamed,
+} from "../../places/index.js";
 import {
   internationalBook,
   LANGUAGES,
@@ -12,7 +16,10 @@ const LOCALE_VOTE = 1;
 // Declining costs the traveller a message, so another language must lead clearly.
 const OTHER_LANGUAGE_HANDICAP = 7;
 
-function vote(language, word) {
+function vote(language, { word, beforePlace }) {
+  // The "a" of "hotel a Prato" is in every language, but says where only in some.
+  const tags = beforePlace && language.book?.next.get(word)?.tags;
+  if (tags?.in) return OWN_WORD_VOTE + CONVERSATION_VOTE;
   if (language.ownWords.has(word)) return OWN_WORD_VOTE;
   const rank = language.ranks.get(word);
   return rank ? Math.min(OWN_WORD_VOTE, Math.log(40000 / rank)) : 0;
@@ -28,17 +35,20 @@ function placeNameLength(tokens, at) {
     const isSmall = place.kind === "city" && place.population < 100000;
     return isKeyword || (isSmall && !tokens[at].capital) ? 0 : 1;
   }
-  return 0;
+  const isWord = LANGUAGES.some(({ ownWords }) => ownWords.has(words[0]));
+  return !isWord && placeByCode(words[0]) ? 1 : 0;
 }
 
 /** Place names and words such as "hotel" belong to every language. */
 function tellingWords(tokens) {
   const words = [];
-  for (let at = 0; at < tokens.length; ) {
+  for (let at = 0; at < tokens.length;) {
+    const place = placeNameLength(tokens, at);
     const neutral =
-      placeNameLength(tokens, at) ||
-      longestPhrase(internationalBook, tokens, at)?.length;
-    if (!neutral && tokens[at].kind === "word") words.push(tokens[at]);
+      place || longestPhrase(internationalBook, tokens, at)?.length;
+    if (place && words.at(-1)?.at === at - 1) words.at(-1).beforePlace = true;
+    if (!neutral && tokens[at].kind === "word")
+      words.push({ ...tokens[at], at });
     at += neutral || 1;
   }
   return words;
@@ -67,13 +77,13 @@ export function detectLanguage(tokens, hints) {
   };
   // A request opens in its own language; titles and names from another come later, in capitals.
   const weightOf = (token) => {
-    if (token === tokens[0]) return 2;
+    if (token.at === 0) return 2;
     return token.capital ? 0.2 : 1;
   };
   let best = { score: -Infinity };
   for (const language of [...LANGUAGES, ...OTHER_LANGUAGES]) {
     const score = words.reduce(
-      (sum, token) => sum + vote(language, token.word) * weightOf(token),
+      (sum, token) => sum + vote(language, token) * weightOf(token),
       headStart(language),
     );
     if (score > best.score) best = { score, language };

@@ -19,13 +19,20 @@ const isMajor = (place) =>
 const isNameLike = (span) =>
   isUntagged(span) && (span.capital || !span.ordinary);
 
+const isAddressWord = (span) =>
+  isUntagged(span) ||
+  has(span, "otherTopic", "subject", "spot") ||
+  [span.tags.category, span.tags.thing].includes("hotel");
+
 function surroundings(spans, at) {
   const [previous, next] = [spans[at - 1], spans[at + 1]];
-  const cue = spans[indexBefore(spans, at, ["hesitation", "article", "copula"])];
+  const cue =
+    spans[indexBefore(spans, at, ["hesitation", "article", "copula"])];
   const afterArticle = has(previous, "article") && previous !== cue;
   return {
     cued: has(cue, ...CUES),
-    hinted: has(cue, ...VERBS, "category", "place") || has(next, "to", "category"),
+    hinted:
+      has(cue, ...VERBS, "category", "place") || has(next, "to", "category"),
     afterArticle,
     // In "in nice hotels" and "to split the cost" the word is not a place.
     modifies:
@@ -45,6 +52,8 @@ function isMeant(span, around, language) {
   const { cued, hinted, modifies, afterArticle, alone, opensRoute } = around;
   if (!isUntagged(span)) {
     const isTime = has(span, "month", "weekday", "holiday", "spot", "own");
+    if (place.kind === "country" && (span.upper || afterArticle))
+      return !isTime;
     return span.capital && cued && !afterArticle && !isTime && isMajor(place);
   }
   if (!span.ordinary) return cued || hinted || alone || isMajor(place);
@@ -96,13 +105,15 @@ function knownPlace(spans, at, candidates, wordsOf) {
   };
 }
 
-function placeAt(spans, at, { language, wordsOf, lookups }) {
+function placeAt(spans, at, { language, wordsOf, lookups, wantsRide }) {
   const span = spans[at];
   if (has(span, "sight")) {
     const text = span.tags.sight;
     return { length: 1, text, known: resolvePlace(text, {}), isSight: true };
   }
-  if (!span.places && !isUntagged(span) && !span.corrected) return null;
+  const mayOpenAddress = wantsRide && has(span, "otherTopic", "subject");
+  if (!span.places && !isUntagged(span) && !span.corrected && !mayOpenAddress)
+    return null;
   if (has(spans[at + 1], "airline") || spans[at - 1]?.words === "air") {
     return null;
   }
@@ -112,12 +123,16 @@ function placeAt(spans, at, { language, wordsOf, lookups }) {
     const found = knownPlace(spans, at, span.places, wordsOf);
     const startsLongerName =
       around.cued && run.length > found.length && !isMajor(span.places[0]);
-    if (!startsLongerName) return found;
+    // "the Hanover Hotel" need not be in Hanover.
+    const isLoose = around.afterArticle && has(spans[at + 1], "category");
+    if (!startsLongerName) return { ...found, isLoose };
   }
   const coded = placeByCode(span.words);
   const isPointedAt = around.cued || around.hinted || around.alone;
-  const isCode = !span.ordinary || /^[A-Z]+$/.test(wordsOf([span])) && (span.upper || spans.length === 1);
- if (coded && isPointedAt && isCode) {
+  const isCode =
+    !span.ordinary ||
+    (/^[A-Z]+$/.test(wordsOf([span])) && (span.upper || spans.length === 1));
+  if (coded && isPointedAt && isCode) {
     return { length: 1, text: span.words.toUpperCase(), known: coded };
   }
   if (isPointedAt && run.length > 0 && lookups.left-- > 0) {
@@ -129,13 +144,18 @@ function placeAt(spans, at, { language, wordsOf, lookups }) {
       return { length: run.length, text: name, known: near[0] };
     }
   }
+  const address =
+    around.cued && wantsRide ? nameRun(spans, at, isAddressWord) : [];
+  if (address.length > run.length) {
+    return { length: address.length, text: wordsOf(address), isAddress: true };
+  }
   if (run.length > 0 && (around.cued || around.alone || around.opensRoute)) {
     return { length: run.length, text: wordsOf(run), isLoose: !around.cued };
   }
   // "to the opera house" is an address for a taxi, and nothing for a flight.
-  const address = around.cued ? nameRun(spans, at, isUntagged) : [];
-  if (address.length === 0) return null;
-  return { length: address.length, text: wordsOf(address), isAddress: true };
+  const words = around.cued ? nameRun(spans, at, isUntagged) : [];
+  if (words.length === 0) return null;
+  return { length: words.length, text: wordsOf(words), isAddress: true };
 }
 
 /** Gives a `place` tag to each span that is meant as a place, known to the table or not. */
@@ -143,6 +163,7 @@ export function markPlaces(spans, { text, language }) {
   const settings = {
     language,
     wordsOf: (run) => text.slice(run[0].start, run.at(-1).end),
+    wantsRide: spans.some(({ tags }) => tags.category === "transfer"),
     lookups: { left: MOST_TYPO_LOOKUPS },
   };
   const marked = [...spans];

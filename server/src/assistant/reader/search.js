@@ -14,7 +14,9 @@ export function carryOver(trip, category) {
   if (!trip) return emptySearch(category);
   if (trip.category === category) return trip;
   const sharesRoute =
-    isRoute(category) && category !== "transfer" && trip.category !== "transfer";
+    isRoute(category) &&
+    category !== "transfer" &&
+    trip.category !== "transfer";
   const keepsEnd = HAS_END_DATE.includes(category) || !trip.category;
   return {
     ...trip,
@@ -30,7 +32,9 @@ export function carryOver(trip, category) {
 }
 
 function endFor(known, asked) {
-  const answered = asked.find((field) => ["origin", "destination"].includes(field));
+  const answered = asked.find((field) =>
+    ["origin", "destination"].includes(field),
+  );
   if (answered && !known[answered]) return answered;
   return known.destination && !known.origin ? "origin" : "destination";
 }
@@ -50,7 +54,12 @@ function readRoute(spans, known, { asked, locale, isOnward }) {
   if (isSure(origin, known.origin)) route.origin = origin.text;
   const placeOf = (text) => resolvePlace(text, { locale });
   const { origin: from, destination: to } = route;
-  if (from && to && !(origin && destination) && placeOf(from).id === placeOf(to).id) {
+  if (
+    from &&
+    to &&
+    !(origin && destination) &&
+    placeOf(from).id === placeOf(to).id
+  ) {
     route[origin ? "destination" : "origin"] = null;
   }
   const end = known.category === "transfer" && airportEnd(spans);
@@ -58,7 +67,8 @@ function readRoute(spans, known, { asked, locale, isOnward }) {
   if (end && town && !(route.origin && route.destination)) {
     const { airport } = placeOf(town);
     const ends = { origin: town, destination: town };
-    if (airport) Object.assign(route, ends, { [end]: placeText(placeOf(airport)) });
+    if (airport)
+      Object.assign(route, ends, { [end]: placeText(placeOf(airport)) });
   }
   return { route, also };
 }
@@ -77,7 +87,8 @@ export function applyClause(spans, known, settings) {
   const { asked, today, text } = settings;
   const answered = answeredCount(spans, known, asked);
   const { route, also } = readRoute(spans, known, settings);
-  const asksEnd = asked.includes("endDate") || (asked.includes("nights") && known.startDate);
+  const asksEnd =
+    asked.includes("endDate") || (asked.includes("nights") && known.startDate);
   const dates = readDates(spans, known, {
     today,
     answeredNights: answered.nights,
@@ -94,7 +105,10 @@ export function applyClause(spans, known, settings) {
     ...readParty(spans, known, answered),
     ...readWishes(spans, known, text),
   };
-  return [search, ...also.map((place) => ({ ...search, destination: place.text }))];
+  return [
+    search,
+    ...also.map((place) => ({ ...search, destination: place.text })),
+  ];
 }
 
 /** The same journey reversed, on the day the trip ends. */

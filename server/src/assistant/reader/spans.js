@@ -45,12 +45,12 @@ function figureTags({ kind, word }) {
   return { [kind]: Number(word), digits: true };
 }
 
-/** "the valley" and "la mattina" are small places too, but rarely meant as such. */
+/** "the valley" and "the airport" (code THE) are places too, but rarely meant as such. */
 function hidesKeywords(name, covered, language) {
   const [place] = name.places;
-  if (place.kind !== "city" || place.population > 50000) return false;
+  if (place.kind !== "airport" && place.population > 50000) return false;
   return (
-    !covered.some((token) => token.capital) &&
+    !covered.slice(1).some((token) => token.capital) &&
     covered.every(({ word }) => language.book.next.get(word)?.tags)
   );
 }
@@ -76,7 +76,7 @@ function spanAt(tokens, at, language) {
  */
 export function tagSpans(tokens, language) {
   const spans = [];
-  for (let at = 0; at < tokens.length; ) {
+  for (let at = 0; at < tokens.length;) {
     const { length, tags, places } = spanAt(tokens, at, language);
     const covered = tokens.slice(at, at + length);
     const parts = covered.map((token) => ({ ...token, words: token.word }));

@@ -2,11 +2,17 @@ import { distanceKm, resolvePlace } from "../../places/index.js";
 import { emptySearch, MAX_SEARCHES, ROUTE_CATEGORIES } from "../plan.js";
 import { findMentions, splitClauses } from "./clauses.js";
 import { applyClause, carryOver, wayBack } from "./search.js";
-import { has } from "./spans.js";
+import { has, isUntagged } from "./spans.js";
 
 const TRAIN_RANGE_KM = 400;
-const DETAILS = `date nights shift extension total adults children companions joining ages rooms
+const DETAILS =
+  `date nights shift extension total adults children companions joining ages rooms
   direct anyStops cheapest showMore oneWay money`.split(/\s+/);
+
+const SMALL_TALK_OF_A_SEARCH =
+  "preference quality time airline travel books spot ticket thing category".split(
+    " ",
+  );
 
 const noSearch = (intent, trip) => ({ intent, searches: [], trip });
 const found = (searches) => ({
@@ -19,7 +25,9 @@ function meansFor({ origin, destination }, locale) {
   const [from, to] = [origin, destination].map((text) =>
     resolvePlace(text, { locale }),
   );
-  return (distanceKm(from, to) ?? Infinity) < TRAIN_RANGE_KM ? "train" : "flight";
+  return (distanceKm(from, to) ?? Infinity) < TRAIN_RANGE_KM
+    ? "train"
+    : "flight";
 }
 
 function summarise(spans) {
@@ -33,22 +41,43 @@ function requestsIn(spans, { searches, trip }, { says, places, known }) {
   const mentions = findMentions(spans);
   const task = spans.findIndex((span) => has(span, "otherTask"));
   const [first] = mentions;
-  if (task >= 0 && !(first?.sure && first.at < task && known.length > 0)) return [];
+  if (task >= 0 && !(first?.sure && first.at < task && known.length > 0))
+    return [];
   const isOngoing = searches.length > 0;
   if (!first || (first.incidental && isOngoing && !says("also"))) return [];
   if (first.sure && spans[first.at].tags.category) return mentions;
   if (says("otherTopic")) return [];
   if (first.sure) return mentions;
   const isAnswer = isOngoing && !first.listed && !says("instead");
-  const isMinor = ["tour", "flight"].includes(first.category) || /^stay/.test(spans[first.at].words);
+  // "One way" and "I'm staying in Rome" add to the search under way.
+  const isDetail =
+    first.category === "flight" || has(spans[first.at], "lodges");
   const isOpen = searches.some((search) => !search.destination);
-  if (isAnswer && (isOpen || (isMinor && first.category !== "tour"))) return [];
+  if (isAnswer && (isOpen || isDetail)) return [];
   const isTravel =
-    isOngoing || trip || known.length > 0 || says("travel", "nights", "total", "rooms") ||
+    isOngoing ||
+    trip ||
+    known.length > 0 ||
+    says("travel", "nights", "total", "rooms") ||
     (says("date") && first.category !== "tour") ||
-    places.some((place) => !place.isAddress && !place.isLoose && !isMinor) ||
-    spans.every((span) => Object.keys(span.tags).length > 0);
+    places.some(
+      (place) =>
+        !place.isAddress && !place.isLoose && first.category !== "tour",
+    ) ||
+    (!spans.some(isUntagged) && !says("own"));
   return isTravel ? mentions : [];
+}
+
+function filledFrom(shared, search) {
+  const filled = Object.entries(search).filter(([, value]) => value !== null);
+  const { origin, destination, startDate, endDate } = search;
+  return {
+    ...shared,
+    ...Object.fromEntries(filled),
+    ...(startDate && { endDate }),
+    ...(destination && destination !== shared.destination && { origin }),
+    ...(destination && destination === shared.origin && { origin }),
+  };
 }
 
 function searchesForClauses(clauses, spans, state, settings) {
@@ -57,11 +86,13 @@ function searchesForClauses(clauses, spans, state, settings) {
   for (const { category, spans: own } of clauses) {
     const same = state.searches.find((search) => search.category === category);
     const base = results.at(-1) ?? same ?? last;
-    const isAdded = has(own[0], "also", "then") && !own.some((span) => has(span, "instead"));
+    const isAdded =
+      has(own[0], "also", "then") && !own.some((span) => has(span, "instead"));
     const isOnward =
       Boolean(base?.destination) &&
       category !== "transfer" &&
-      (own.some((span) => has(span, "then")) || (isAdded && base.category !== category));
+      (own.some((span) => has(span, "then")) ||
+        (isAdded && base.category !== category));
     const known = carryOver(base, category);
     results.push(...applyClause(own, known, { ...settings, isOnward }));
   }
@@ -70,8 +101,7 @@ function searchesForClauses(clauses, spans, state, settings) {
   return results.map((search) => {
     const [whole] = applyClause(spans, emptySearch(search.category), settings);
     const shared = carryOver({ ...whole, category: "flight" }, search.category);
-    const filled = Object.entries(search).filter(([, value]) => value !== null);
-    return { ...shared, ...Object.fromEntries(filled) };
+    return filledFrom(shared, search);
   });
 }
 
@@ -82,28 +112,55 @@ function reversed(spans, route, category, settings) {
   return found([{ ...search, month: null }]);
 }
 
+function goesToKnownPlace(spans, at) {
+  const cue = has(spans[at + 1], "to", "from") ? 1 : 0;
+  return (
+    has(spans[at], "go", "leave") &&
+    spans[at + cue + 1]?.tags.place?.known?.wellKnown
+  );
+}
+
 function withoutCategory(spans, state, settings, { says, places, known }) {
   if (says("otherTask", "otherTopic")) return noSearch("offTopic");
   const isAsked = settings.asked.length > 0;
   const namesPlace =
     known.length > 0 ||
-    places.some((place) => (place.isLoose ? isAsked : !place.isAddress || isAsked));
-  const hasDetail = namesPlace || says(...DETAILS) || (isAsked && says("number"));
+    places.some((place) =>
+      place.isLoose ? isAsked : !place.isAddress || isAsked,
+    );
+  const hasDetail =
+    namesPlace || says(...DETAILS) || (isAsked && says("number"));
   const isPolite = says("thanks", "greeting") && !hasDetail;
-  if (isPolite && !says("travel")) return noSearch(says("thanks") ? "thanks" : "greeting");
+  if (isPolite && !says("travel"))
+    return noSearch(says("thanks") ? "thanks" : "greeting");
   if (state.searches.length > 0) {
-    const staysOn = says("preference", "quality", "time", "airline", "travel", "books", "spot", "ticket", "thing", "category");
+    const staysOn =
+      says(...SMALL_TALK_OF_A_SEARCH) || (says("no") && spans.length < 5);
     if (!hasDetail && !staysOn) return noSearch("offTopic");
-    return found(state.searches.flatMap((search) => applyClause(spans, search, settings)));
+    return found(
+      state.searches.flatMap((search) => applyClause(spans, search, settings)),
+    );
   }
   const [trip] = applyClause(spans, state.trip ?? emptySearch(null), settings);
-  const isJourney = says("travel", "ticket") || (says("go", "leave") && known.some((place) => place.known.wellKnown));
-  const isRoute = trip.origin && trip.destination && (known.length > 1 || isJourney || state.trip);
-  if (isRoute || (isJourney && namesPlace && (trip.destination || trip.origin))) {
+  const isJourney =
+    says("travel", "ticket") ||
+    spans.some((_, at) => goesToKnownPlace(spans, at));
+  const countsNights = spans.some(({ tags }) => tags.nights && !tags.inDays);
+  if (countsNights && known.length > 0 && !trip.origin && !isJourney) {
+    return found([carryOver(trip, "hotel")]);
+  }
+  const isRoute =
+    trip.origin &&
+    trip.destination &&
+    (known.length > 1 || isJourney || state.trip);
+  if (
+    isRoute ||
+    (isJourney && namesPlace && (trip.destination || trip.origin))
+  ) {
     return found([{ ...trip, category: meansFor(trip, settings.locale) }]);
   }
-  const isAllUnderstood = spans.every((span) => Object.keys(span.tags).length > 0);
-  const isTravel = says("travel") || (known.length > 0 && isAllUnderstood);
+  const isTravel =
+    says("travel") || (known.length > 0 && !spans.some(isUntagged));
   return isTravel ? noSearch("travelTalk", trip) : noSearch("offTopic");
 }
 
@@ -118,11 +175,21 @@ export function readTurn(spans, state, settings) {
   if (summary.says("whichCheapest") && state.searches.length > 0 && isShort) {
     return noSearch("whichCheapest");
   }
-  const means = mentions.find(({ category }) => ROUTE_CATEGORIES.includes(category));
-  const isBack = means && has(spans[means.at + 1], "return") && !summary.says("date");
-  if (state.route?.destination && isShort && (summary.says("wayBack") || isBack)) {
+  const means = mentions.find(({ category }) =>
+    ROUTE_CATEGORIES.includes(category),
+  );
+  const isBack =
+    means && has(spans[means.at + 1], "return") && !summary.says("date");
+  if (
+    state.route?.destination &&
+    isShort &&
+    (summary.says("wayBack") || isBack)
+  ) {
     return reversed(spans, state.route, means?.category, settings);
   }
-  if (mentions.length === 0) return withoutCategory(spans, state, settings, summary);
-  return found(searchesForClauses(splitClauses(spans, mentions), spans, state, settings));
+  if (mentions.length === 0)
+    return withoutCategory(spans, state, settings, summary);
+  return found(
+    searchesForClauses(splitClauses(spans, mentions), spans, state, settings),
+  );
 }

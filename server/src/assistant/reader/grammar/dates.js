@@ -23,7 +23,10 @@ function numericDate([{ numeric }], { monthFirst, language }) {
   const startsWithMonth = second > 12 || (monthFirst && first <= 12);
   const [month, day] = startsWithMonth ? [first, second] : [second, first];
   if (month < 1 || month > 12) return null;
-  return dated({ number: day }, { month, year: year < 100 ? 2000 + year : year });
+  return dated(
+    { number: day },
+    { month, year: year < 100 ? 2000 + year : year },
+  );
 }
 
 /** "the 8th" and "il tre" are days; "the first train" and "the two of us" are not. */
@@ -33,7 +36,8 @@ function loneDay([tags], { before, after, language }) {
   }
   if (tags.ordinal && tags.digits) return dated(tags);
   if (!before.dayArticle && !before.weekday) return null;
-  if (!tags.ordinal) return (tags.digits || language.cardinalDays) && dated(tags);
+  if (!tags.ordinal)
+    return (tags.digits || language.cardinalDays) && dated(tags);
   const ends = ["end", "to", "until", "and", "at", "for", "from", "in", "with"];
   return ends.some((tag) => after[tag]) && dated(tags);
 }
@@ -62,7 +66,9 @@ export const dateRules = [
     const isParty = before.for && !day.ordinal && dayOf(after);
     return !isParty && dated(day, { month });
   }),
-  rule(`month dayArticle? ${DAY}`, ([{ month }, , day]) => dated(day, { month })),
+  rule(`month dayArticle? ${DAY}`, ([{ month }, , day]) =>
+    dated(day, { month }),
+  ),
   rule(`${DAY} of|in? article? monthsAhead`, ([day, , , { monthsAhead }]) =>
     dated(day, { monthsAhead }),
   ),
@@ -114,10 +120,13 @@ export const dateRules = [
 /** The bare number in "12 to 15 May" or "May 12-15" is a day too. */
 export const rangeRules = [
   rule(`${DAY} to|until|and dayArticle? date`, ([day, , , { date }]) =>
-    date.day && dayOf(day) ? { date: { day: dayOf(day) }, lastDate: date } : null,
+    date.day && dayOf(day)
+      ? { date: { day: dayOf(day) }, lastDate: date }
+      : null,
   ),
   rule(`date to|until|and dayArticle? ${DAY}`, ([first, link, , day]) => {
-    const isRange = first.date.day && (!link.and || dayOf(day) > first.date.day);
+    const isRange =
+      first.date.day && (!link.and || dayOf(day) > first.date.day);
     return isRange && dayOf(day) && { ...first, lastDate: { day: dayOf(day) } };
   }),
 ];

@@ -61,7 +61,12 @@ export const loosePartyRules = [
     `number ${QUALITIES} ${QUALITIES} category`,
     ([count, first, second, noun]) =>
       FARE_CATEGORIES.includes(noun.category) &&
-      isPartySize(count) && { ...first, ...second, ...noun, total: count.number },
+      isPartySize(count) && {
+        ...first,
+        ...second,
+        ...noun,
+        total: count.number,
+      },
   ),
   rule("for hedge? number", ([, , size]) =>
     isPartySize(size) ? { total: size.number } : null,

@@ -16,7 +16,10 @@ export const measureRules = [
   rule("number|numeric to? measure", () => ({ preference: true })),
   rule("pastHour number oclock?", time),
   rule("number|numeric|time oclock", time),
-  rule("number time", ([hour], { before }) => before.at && !hour.digits && time()),
+  rule(
+    "number time",
+    ([hour], { before }) => before.at && !hour.digits && time(),
+  ),
 ];
 
 /** Clock times that look like a bare number until the dates are known. */

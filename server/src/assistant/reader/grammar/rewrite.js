@@ -39,7 +39,7 @@ function match(steps, spans, start) {
 
 function applyRule(spans, { steps, build }, settings) {
   const result = [];
-  for (let at = 0; at < spans.length; ) {
+  for (let at = 0; at < spans.length;) {
     const found = match(steps, spans, at);
     const tags =
       found &&

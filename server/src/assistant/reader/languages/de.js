@@ -1,14 +1,18 @@
 const travel = {
   category: {
-    flight: "flug, flüge, fluege, fliegen, flugzeug, flugticket, flugtickets, hinflug, rückflug, direktflug, direktflüge",
-    hotel: "hotelzimmer, unterkunft, unterkünfte, übernachtung, übernachten, ferienwohnung, pension, jugendherberge, doppelzimmer, einzelzimmer",
+    flight:
+      "flug, flüge, fluege, fliegen, flugzeug, flugticket, flugtickets, hinflug, rückflug, direktflug, direktflüge",
+    hotel:
+      "hotelzimmer, unterkunft, unterkünfte, übernachtung, übernachten, ferienwohnung, pension, jugendherberge, doppelzimmer, einzelzimmer",
     tour: "touren, ausflug, ausflüge, führung, führungen, stadtführung, stadtrundfahrt, sehenswürdigkeiten",
     transfer: "transfer, flughafentransfer, shuttle",
-    train: "zug, züge, bahn, ice, zugticket, zugtickets, bahnticket, zugverbindung, nachtzug",
+    train:
+      "zug, züge, bahn, ice, zugticket, zugtickets, bahnticket, zugverbindung, nachtzug",
     bus: "busse, fernbus, reisebus, busticket, bustickets",
     car: "mietwagen, mietauto, leihwagen, autovermietung",
     esim: "sim karte, datentarif, datenpaket, datenvolumen, mobile daten",
-    insurance: "reiseversicherung, reiserücktrittsversicherung, auslandskrankenversicherung, reisekrankenversicherung",
+    insurance:
+      "reiseversicherung, reiserücktrittsversicherung, auslandskrankenversicherung, reisekrankenversicherung",
     luggage: "gepäckaufbewahrung, schließfach, schließfächer",
   },
   thing: {
@@ -23,8 +27,10 @@ const travel = {
   books: "buchen, buche, reservieren, reserviere",
   subject: "museum, museen, wein, bootsfahrt",
   travel: "reise, reisen, urlaub, ferien, ausland, hin und zurück",
-  otherTask: "erinnere, erinnerung, wecker, spiele, spiel, lied, film, übersetze, gedicht, witz, rezept",
-  otherTopic: "wetter, regnet, restaurant, tisch, bank, konto, nachrichten, musik, licht, verkehr, wie spät, hauptstadt",
+  otherTask:
+    "erinnere, erinnerung, wecker, spiele, spiel, lied, film, übersetze, gedicht, witz, rezept",
+  otherTopic:
+    "wetter, regnet, restaurant, tisch, bank, konto, nachrichten, musik, licht, verkehr, wie spät, hauptstadt",
   preference: "ja, preis, kostet, frühstück",
 };
 
@@ -56,25 +62,52 @@ const grammar = {
   no: "nein",
   correction: "nein warte, ich meine, sorry, doch",
   instead: "lieber, stattdessen, (wie wäre es|was ist) mit",
-  spot: { airport: "flughafen", other: "bahnhof, hauptbahnhof, hbf, zentrum, innenstadt, stadt, hier" },
+  spot: {
+    airport: "flughafen",
+    other: "bahnhof, hauptbahnhof, hbf, zentrum, innenstadt, stadt, hier",
+  },
   filler: `ich, wir, mir, mich, uns, möchte, möchten, will, brauche, brauchen, suche, suchen, such, finde, zeig, zeige, bitte, gibt, es,
     wann, wo, wie, was, kann, man, ist, zu`,
   greeting: "hallo, guten (tag|morgen|abend), servus, moin",
   thanks: "danke, vielen dank, tschüss",
-  number: "eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf dreizehn vierzehn".split(" "),
-  ordinal: `ers zwei drit vier fünf sechs sieb ach neun zehn elf zwölf dreizehn vierzehn fünfzehn sechzehn siebzehn achtzehn neunzehn
+  number:
+    "eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf dreizehn vierzehn".split(
+      " ",
+    ),
+  ordinal:
+    `ers zwei drit vier fünf sechs sieb ach neun zehn elf zwölf dreizehn vierzehn fünfzehn sechzehn siebzehn achtzehn neunzehn
     zwanzigs einundzwanzigs zweiundzwanzigs dreiundzwanzigs vierundzwanzigs fünfundzwanzigs sechsundzwanzigs siebenundzwanzigs
     achtundzwanzigs neunundzwanzigs dreißigs einunddreißigs`
-    .split(/\s+/)
-    .map((stem) => `${stem}(te|ten)`),
-  month: "januar februar märz april mai juni juli august september oktober november dezember".split(" "),
-  weekday: "montag dienstag mittwoch donnerstag freitag samstag sonntag".split(" "),
-  daysAhead: { "-1": "gestern", 0: "heute, heute morgen", 1: "morgen", 2: "übermorgen" },
-  holiday: { "12-24": "heiligabend", "12-25": "weihnachten", "12-31": "silvester", "easter+0": "ostern" },
+      .split(/\s+/)
+      .map((stem) => `${stem}(te|ten)`),
+  month:
+    "januar februar märz april mai juni juli august september oktober november dezember".split(
+      " ",
+    ),
+  weekday: "montag dienstag mittwoch donnerstag freitag samstag sonntag".split(
+    " ",
+  ),
+  daysAhead: {
+    "-1": "gestern",
+    0: "heute, heute morgen",
+    1: "morgen",
+    2: "übermorgen",
+  },
+  holiday: {
+    "12-24": "heiligabend",
+    "12-25": "weihnachten",
+    "12-31": "silvester",
+    "easter+0": "ostern",
+  },
   this: "diese, diesen, dieses, diesem",
   next: "nächste, nächsten, nächstes, nächster, kommenden",
   weekend: "wochenende",
-  unit: { night: "nacht, nächte", day: "tag, tage, tagen", week: "woche, wochen", month: "monat, monate" },
+  unit: {
+    night: "nacht, nächte",
+    day: "tag, tage, tagen",
+    week: "woche, wochen",
+    month: "monat, monate",
+  },
   within: "in",
   later: "später",
   earlier: "früher",
@@ -86,13 +119,17 @@ const grammar = {
   people: "person, personen, leute, reisende",
   adult: "erwachsene, erwachsener, erwachsenen",
   child: ["kind, baby, sohn, tochter", "kinder, kindern"],
-  companion: ["frau, mann, freund, freundin, partner", "eltern, freunde, freunden"],
+  companion: [
+    "frau, mann, freund, freundin, partner",
+    "eltern, freunde, freunden",
+  ],
   group: "wir sind, gruppe, familie",
   total: ["allein, alleine", "zu zweit", "zu dritt", "zu viert"],
   ticket: "ticket, tickets, fahrkarte, fahrkarten, plätze",
   room: "zimmer",
   years: "jahre, jahren",
-  direct: "direkt, direkte, direktflug, direktflüge, ohne (umsteigen|zwischenstopp)",
+  direct:
+    "direkt, direkte, direktflug, direktflüge, ohne (umsteigen|zwischenstopp)",
   cheapest: "(günstig|billig)(|e|er|en|es|ere|ste|sten)",
   whichCheapest: "(welcher|welches|welche|was) ist am (günstigsten|billigsten)",
   showMore: "(zeig|zeige) (mir|) mehr, mehr (anzeigen|ergebnisse), weitere",

@@ -41,23 +41,26 @@ export default {
   },
   // A thing names a category when its action is there too, or the talk is of travel.
   thing: {
-    flight: "flying, airline, airlines, layover, stopover, round trip, roundtrip, one way, oneway",
+    flight:
+      "flying, airline, airlines, layover, stopover, round trip, roundtrip, one way, oneway",
     hotel: `room, rooms, suite, house, houses, apartment, apartments, flat, villa, villas,
       cabin, cottage, condo, chalet, lodge, bed, beds, stay, stays, staying, sleep`,
-    tour: `activity, activities, experience, experiences, things, places, to do, to see,
+    tour: `activity, activities, experience, experiences, things, places, to do, to see, to visit (in|around|near),
       something (fun|interesting|to do), anything (fun|interesting|to do), entertainment,
       what (can|should|could) (i|we) do, worth (seeing|visiting), guide, sites, nightlife`,
     transfer: `transfer, transfers, ride, lift, shuttle, shuttles, driver, pick (me|us) up`,
     bus: "coach",
-    car: "car, cars, vehicle, vehicles, automobile, suv, van, minivan, jeep, convertible, sedan, campervan, 4x4",
-    esim: "data, (phone|mobile|cell) (plan|service|coverage), use my phone, get online, connectivity, hotspot",
+    car: "car, cars, vehicle, vehicles, automobile, suv, van, minivan, jeep, convertible, sedan, campervan, 4x4, wheels",
+    esim: "data, (phone|mobile|cell) (plan|service|coverage), (use|using) (my|our) (phone|phones), my phone (work|works|to work), get online, connectivity, hotspot",
     insurance: "insurance, insure, insured, cover, coverage, covered, policy",
     luggage: `luggage, baggage, bag, bags, suitcase, suitcases, backpack, backpacks, rucksack,
       locker, lockers`,
   },
   rents: "rent, rents, renting, rented, rental, rentals, hire, hiring, hired",
-  stores: "store, storing, storage, stash, leave, drop, drop off, keep, hold, deposit, dump, look after, locker, lockers",
-  books: "book, booking, booked, reserve, reserving, reserved, reservation, reservations, vacancy, vacancies",
+  stores:
+    "store, storing, storage, stash, leave, drop, drop off, keep, hold, deposit, dump, carry, carrying, lug, lugging, drag, dragging, look after, locker, lockers",
+  books:
+    "book, booking, booked, reserve, reserving, reserved, reservation, reservations, vacancy, vacancies",
   lodges: "stay, staying, check (in|out), checkin, checkout, checking (in|out)",
   visits: "visit, visiting, tourist, tourists, explore, fun, interesting",
   subject: `museum, museums, gallery, galleries, food, street food, wine, wine tasting, walking,

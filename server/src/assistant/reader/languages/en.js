@@ -9,11 +9,12 @@ const grammar = {
     (pick|picking|collect) (me|us) (up|) (at|in|from), (starting|start|originating|boarding) (out|off|) (in|at)`,
   to: `to, into, toward, towards, destination, destination (city|of), bound for, (leave|leaving|leaves|depart|departing|departs|heading|headed) for,
     (drop|dropping) (me|us) (off|) (at|in)`,
-  in: "in, at, inside, within, on, during, across, throughout, location, city of",
+  in: "in, at, inside, within, on, during, across, throughout, location, city of, to visit (in|around|near)",
   near: "near, nearby, around, close to, next to, by, outside, not far from, walking distance (to|of|from)",
   via: "via, (stopover|stop|layover|stopping|connecting|changing|stops) (in|at|through)",
   here: "(i am|i'm|im|we are|we're) (currently|now|) (in|at), (live|living|based) in, my (house|home) is in",
-  leave: "leave, leaves, leaving, depart, departs, departing, departure, setting off, set off",
+  leave:
+    "leave, leaves, leaving, depart, departs, departing, departure, setting off, set off",
   arrive: "arrive, arrives, arriving, arrival, reach, reaching, land, landing",
   go: "go, goes, going, visit, visiting, head, heading, headed, get, getting, take (me|us), bring (me|us)",
   for: "for",
@@ -39,8 +40,10 @@ const grammar = {
   no: "no",
   correction: `no wait, wait, actually, i mean, i meant, sorry, make (it|that), scratch that, or rather,
     no no, changed my mind, correction`,
-  instead: "instead, (what|how) about, change (it|that|) to, switch to, make (it|that), try, rather",
-  copula: "is, are, will be, would be, be, should be, must be, date, day of, dates",
+  instead:
+    "instead, (what|how) about, change (it|that|) to, switch to, make (it|that), try, rather",
+  copula:
+    "is, are, will be, would be, be, should be, must be, date, day of, dates",
   hedge: "just, only, about, around",
   spot: {
     airport: "airport, airports, international airport, terminal",
@@ -55,11 +58,12 @@ const grammar = {
     please, find, show, search, look, looking, see, give, tell, help, make, take, buy, purchase, order, call, check, come, meet,
     use, know, let's, what, what's, when, where, which, how, but, so, if, as, now, soon, asap, right now, somewhere,
     anywhere, something, someone, list, interested, mind, time, times, schedule, total, be there, up, out, off, all, both`,
-  quality: `round trip, roundtrip, return, (first|second|1st|2nd|business|economy) class, extra, flexible, refundable, adult,
+  quality: `round trip, roundtrip, return, (first|second|1st|2nd|business|economy) class, extra, flexible, refundable,
     single, double, twin, good, best, young, small, little, old, other, cheap, new`,
   greeting: `hi, hello, hey, hiya, howdy, good (morning|afternoon|evening), what can you do, who are you, how are you,
     how does this work`,
-  thanks: "thanks, thank you, thx, cheers, bye, goodbye, that's all, that is all, that will be all",
+  thanks:
+    "thanks, thank you, thx, cheers, bye, goodbye, that's all, that is all, that will be all",
 };
 
 const time = {
@@ -140,14 +144,18 @@ const time = {
   fromNow: "from (now|today)",
   later: "later, after, postpone (it|), push (it|) back, delay (it|)",
   earlier: "earlier, before, sooner",
-  shift: { 1: "the (next|following) day, the day after", "-1": "the (previous day|day before)" },
+  shift: {
+    1: "the (next|following) day, the day after",
+    "-1": "the (previous day|day before)",
+  },
   more: "more, extra, another, additional, longer",
   fewer: "less, fewer, shorter",
   oclock: "am, pm, o clock, oclock, (thirty|fifteen|forty five) (am|pm)",
   pastHour: "(half|quarter) past, quarter to",
   daypart: "morning, afternoon, evening, at night",
   time: "noon, midday, midnight",
-  measure: "star, stars, minute, minutes, mins, hour, hours, mile, miles, stop, stops, seater, door, percent",
+  measure:
+    "star, stars, minute, minutes, mins, hour, hours, mile, miles, stop, stops, seater, door, percent",
   currency: {
     USD: "dollar, dollars, bucks, (us|american) dollars",
     GBP: "pounds, quid, sterling",
@@ -158,7 +166,8 @@ const time = {
 };
 
 const party = {
-  people: "people, person, persons, ppl, pax, (passenger|guest|traveller|traveler|rider)(s|), of us",
+  people:
+    "people, person, persons, ppl, pax, (passenger|guest|traveller|traveler|rider)(s|), of us",
   adult: "adult, adults, grown ups, grownups, senior, seniors, students",
   child: [
     "child, kid, baby, infant, toddler, son, daughter, boy, girl, teenager",
@@ -170,23 +179,31 @@ const party = {
     "parents, friends, colleagues, others",
   ],
   self: "me and, and (i|me|myself), myself, for me, plus me",
-  group: "(traveling|travelling) in, group, party, family, we are, we're, we will be, we'll be, number of (people|passengers|guests|travellers|travelers) is",
-  total: ["just (me|myself), only me, alone, solo, by myself, on my own", "for a couple, both of us"],
+  group:
+    "(traveling|travelling) in, group, party, family, we are, we're, we will be, we'll be, number of (people|passengers|guests|travellers|travelers) is",
+  total: [
+    "just (me|myself), only me, alone, solo, by myself, on my own",
+    "for a couple, both of us",
+  ],
   number: { 2: "a couple of, a pair of" },
-  ticket: "ticket, tickets, seat, seats",
+  ticket: "(adult|) (ticket|tickets), seat, seats",
   room: "room, rooms, (double|single|twin|family) rooms",
   aged: "aged, age, ages",
   years: "(year|years|yr|yrs) (old|olds), years",
 };
 
 const wishes = {
-  direct: "direct, directly, no (stops|layovers|stopovers|changes|connections), without (stops|stopping|a stop|layovers|a layover|changing|changes)",
+  direct:
+    "direct, directly, no (stops|layovers|stopovers|changes|connections), without (stops|stopping|a stop|layovers|a layover|changing|changes)",
   anyStops: "with stops, stops are (ok|fine), any number of stops",
-  cheapest: "cheap, cheaper, cheapest, less expensive, least expensive, (lowest|lower|best) (price|fare|cost), inexpensive, affordable, too expensive",
-  whichCheapest: "(which|what) (one|of these|of them|of those|) (is|'s|was|one's) (the|) (cheapest|cheaper|least expensive|best price), which (one|) costs (less|least|the least)",
+  cheapest:
+    "cheap, cheaper, cheapest, less expensive, least expensive, (lowest|lower|best) (price|fare|cost), inexpensive, affordable, too expensive",
+  whichCheapest:
+    "(which|what) (one|of these|of them|of those|) (is|'s|was|one's) (the|) (cheapest|cheaper|least expensive|best price), which (one|) costs (less|least|the least)",
   showMore: `(show|see|give|load) (me|us|) (some|) more, more (options|results|please), any (more|others), anything else, what else,
     something else, other (options|ones|choices), next (three|ones|page)`,
-  wayBack: "way back, the return (trip|journey|leg), (trip|journey) (back|home), way home, other (way|direction), reverse, and back again",
+  wayBack:
+    "way back, the return (trip|journey|leg), (trip|journey) (back|home), way home, other (way|direction), reverse, and back again",
   oneWay: "one way, oneway, no return",
 };
 

@@ -1,7 +1,9 @@
 const travel = {
   category: {
-    flight: "vuelo, vuelos, volar, avión, aviones, (billete|boleto|pasaje) aéreo",
-    hotel: "hoteles, hostal, hostales, albergue, alojamiento, alojamientos, alojarme, hospedaje, dónde (dormir|quedarme), casa rural",
+    flight:
+      "vuelo, vuelos, volar, avión, aviones, (billete|boleto|pasaje) aéreo",
+    hotel:
+      "hoteles, hostal, hostales, albergue, alojamiento, alojamientos, alojarme, hospedaje, dónde (dormir|quedarme), casa rural",
     tour: "excursión, excursiones, (visita|visitas) (guiada|guiadas), atracciones, qué (ver|visitar), (cosas|lugares) (que|para) (hacer|ver|visitar)",
     transfer: "traslado, traslados, transfer, lanzadera, chófer",
     train: "tren, trenes, ferrocarril, ave, cercanías",
@@ -24,8 +26,10 @@ const travel = {
   books: "reserva, reservar, resérvame",
   subject: "museo, museos, gastronómico, vino, barco",
   travel: "viaje, viajes, viajar, vacaciones, extranjero, ida y vuelta",
-  otherTask: "recuérdame, recordatorio, alarma, reproduce, pon, canción, película, traduce, poema, chiste, receta, queja",
-  otherTopic: "el tiempo, qué tiempo, clima, llover, restaurante, mesa, banco, noticias, música, luces, luz, tráfico, qué hora es, capital, correo, calendario",
+  otherTask:
+    "recuérdame, recordatorio, alarma, reproduce, pon, canción, película, traduce, poema, chiste, receta, queja",
+  otherTopic:
+    "el tiempo, qué tiempo, clima, llover, restaurante, mesa, banco, noticias, música, luces, luz, tráfico, qué hora es, capital, correo, calendario",
   preference: "sí, vale, precio, cuánto cuesta, desayuno",
 };
 
@@ -57,24 +61,46 @@ const grammar = {
   no: "no",
   correction: "no espera, perdón, digo, mejor dicho, quiero decir",
   instead: "mejor, y si, qué tal",
-  spot: { airport: "aeropuerto", other: "estación, estación de (tren|autobuses), centro, aquí, casa, ciudad" },
+  spot: {
+    airport: "aeropuerto",
+    other: "estación, estación de (tren|autobuses), centro, aquí, casa, ciudad",
+  },
   filler: `quiero, quisiera, necesito, busco, busca, búscame, buscar, dame, dime, muéstrame, hay, me, que, qué, cuál, cuándo, cómo, dónde,
     por favor, puedes, puedo, tengo, llama, llámame, pide, pídeme, consígueme, compra, comprar, ahora, hora, horario, horarios, es`,
   greeting: "hola, buenos días, buenas (tardes|noches|)",
   thanks: "gracias, adiós",
-  number: `uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho
+  number:
+    `uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho
     diecinueve veinte veintiuno veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve treinta`
-    .split(/\s+/)
-    .concat("treinta y uno"),
+      .split(/\s+/)
+      .concat("treinta y uno"),
   ordinal: ["primero"],
-  month: "enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre".split(" "),
+  month:
+    "enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre".split(
+      " ",
+    ),
   weekday: "lunes martes miércoles jueves viernes sábado domingo".split(" "),
-  daysAhead: { "-1": "ayer", 0: "hoy, esta (noche|tarde|mañana)", 1: "mañana", 2: "pasado mañana" },
-  holiday: { "12-24": "nochebuena", "12-25": "navidad", "12-31": "nochevieja, fin de año", "easter+0": "pascua" },
+  daysAhead: {
+    "-1": "ayer",
+    0: "hoy, esta (noche|tarde|mañana)",
+    1: "mañana",
+    2: "pasado mañana",
+  },
+  holiday: {
+    "12-24": "nochebuena",
+    "12-25": "navidad",
+    "12-31": "nochevieja, fin de año",
+    "easter+0": "pascua",
+  },
   this: "este, esta",
   next: "próximo, próxima, que viene",
   weekend: "fin de semana, finde",
-  unit: { night: "noche, noches", day: "día, días", week: "semana, semanas", month: "mes, meses" },
+  unit: {
+    night: "noche, noches",
+    day: "día, días",
+    week: "semana, semanas",
+    month: "mes, meses",
+  },
   within: "en, dentro de",
   later: "después, más tarde",
   earlier: "antes",
@@ -86,7 +112,10 @@ const grammar = {
   people: "persona, personas, pasajeros",
   adult: "adulto, adultos",
   child: ["niño, niña, bebé, hijo, hija", "niños, niñas, hijos, hijas"],
-  companion: ["mujer, esposa, esposo, marido, pareja, novio, novia, amigo, amiga", "padres, amigos"],
+  companion: [
+    "mujer, esposa, esposo, marido, pareja, novio, novia, amigo, amiga",
+    "padres, amigos",
+  ],
   group: "somos, grupo, familia",
   ticket: "billete, billetes, boleto, boletos, pasaje, pasajes, plazas",
   room: "habitación, habitaciones",

@@ -1,7 +1,8 @@
 const travel = {
   category: {
     flight: "vol, vols, avion, avions",
-    hotel: "auberge, auberges, hébergement, hébergements, logement, gîte, (chambre|chambres) d'hôtes, où (dormir|loger)",
+    hotel:
+      "auberge, auberges, hébergement, hébergements, logement, gîte, (chambre|chambres) d'hôtes, où (dormir|loger)",
     tour: "excursion, excursions, (visite|visites) (guidée|guidées), attractions, (que|quoi) (voir|visiter), choses à (faire|voir)",
     transfer: "transfert, transferts, navette, vtc, chauffeur",
     train: "train, trains, ter",
@@ -24,8 +25,10 @@ const travel = {
   books: "réserver, réserve, réservez, réservation",
   subject: "musée, musées, gastronomique, vin, bateau, croisière",
   travel: "voyage, voyages, voyager, vacances, étranger, aller retour",
-  otherTask: "rappelle, rappel, alarme, réveil, joue, chanson, film, traduis, poème, blague, recette",
-  otherTopic: "météo, quel temps, restaurant, table, banque, actualités, musique, lumière, lumières, circulation, quelle heure est, capitale",
+  otherTask:
+    "rappelle, rappel, alarme, réveil, joue, chanson, film, traduis, poème, blague, recette",
+  otherTopic:
+    "météo, quel temps, restaurant, table, banque, actualités, musique, lumière, lumières, circulation, quelle heure est, capitale",
   preference: "oui, prix, combien, petit déjeuner",
 };
 
@@ -56,25 +59,46 @@ const grammar = {
   no: "non",
   correction: "non attends, pardon, je veux dire, en fait",
   instead: "plutôt, et si",
-  spot: { airport: "aéroport", other: "gare, centre, centre ville, ici, ville" },
+  spot: {
+    airport: "aéroport",
+    other: "gare, centre, centre ville, ici, ville",
+  },
   filler: `je, j, nous, moi, me, veux, voudrais, aimerais, cherche, cherchons, trouve, trouver, montre, besoin, ai, il, faut, y a,
     s'il (te|vous) plaît, quel, quelle, quels, est, que, qui, ne, peux, puis je, prendre, appelle, horaires, en train de`,
   greeting: "bonjour, bonsoir, salut",
   thanks: "merci, au revoir",
-  number: `un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze, quinze, seize, dix-sept, dix-huit,
+  number:
+    `un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze, quinze, seize, dix-sept, dix-huit,
     dix-neuf, vingt, vingt et un, vingt-deux, vingt-trois, vingt-quatre, vingt-cinq, vingt-six, vingt-sept, vingt-huit, vingt-neuf,
     trente, trente et un`
-    .split(",")
-    // "un billet" is an article, not a party of one.
-    .with(0, ""),
+      .split(",")
+      // "un billet" is an article, not a party of one.
+      .with(0, ""),
   ordinal: ["premier"],
-  month: "janvier février mars avril mai juin juillet août septembre octobre novembre décembre".split(" "),
+  month:
+    "janvier février mars avril mai juin juillet août septembre octobre novembre décembre".split(
+      " ",
+    ),
   weekday: "lundi mardi mercredi jeudi vendredi samedi dimanche".split(" "),
-  daysAhead: { "-1": "hier", 0: "aujourd'hui, ce (soir|matin), cette nuit", 1: "demain", 2: "après-demain" },
-  holiday: { "12-25": "noël", "12-31": "nouvel an, réveillon", "easter+0": "pâques" },
+  daysAhead: {
+    "-1": "hier",
+    0: "aujourd'hui, ce (soir|matin), cette nuit",
+    1: "demain",
+    2: "après-demain",
+  },
+  holiday: {
+    "12-25": "noël",
+    "12-31": "nouvel an, réveillon",
+    "easter+0": "pâques",
+  },
   this: "ce, cette",
   next: "prochain, prochaine",
-  unit: { night: "nuit, nuits", day: "jour, jours", week: "semaine, semaines", month: "mois" },
+  unit: {
+    night: "nuit, nuits",
+    day: "jour, jours",
+    week: "semaine, semaines",
+    month: "mois",
+  },
   within: "dans",
   later: "plus tard, après",
   earlier: "plus tôt, avant",
@@ -86,7 +110,10 @@ const grammar = {
   people: "personne, personnes, passagers, voyageurs",
   adult: "adulte, adultes",
   child: ["enfant, bébé, fils, fille", "enfants, filles"],
-  companion: ["femme, mari, copain, copine, compagne, compagnon, ami, amie", "parents, amis"],
+  companion: [
+    "femme, mari, copain, copine, compagne, compagnon, ami, amie",
+    "parents, amis",
+  ],
   group: "nous sommes, on est, groupe, famille",
   ticket: "billet, billets, places",
   room: "chambre, chambres",
@@ -94,7 +121,8 @@ const grammar = {
   direct: "direct, directs, sans escale",
   cheapest: "(moins|pas) (cher|chère|chers), bon marché",
   whichCheapest: "(lequel|quel|laquelle) est (le|la) moins (cher|chère)",
-  showMore: "(voir|montre|montre-moi|affiche) plus, plus (de résultats|d'options), d'autres",
+  showMore:
+    "(voir|montre|montre-moi|affiche) plus, plus (de résultats|d'options), d'autres",
   wayBack: "le retour",
   oneWay: "aller simple",
 };

@@ -35,7 +35,8 @@ export const internationalBook = compilePhrases(international);
 
 /** Languages in Latin script that are recognised only to be declined. */
 export const OTHER_LANGUAGES = Object.entries({
-  portuguese: "voo voos passagem passagens comboio trem onibus autocarro amanha",
+  portuguese:
+    "voo voos passagem passagens comboio trem onibus autocarro amanha",
   dutch: "vlucht vluchten trein vliegtickets huurauto",
   polish: "lot loty pociag bilet nocleg",
   swedish: "flyg tag hotell hyrbil",

@@ -38,12 +38,16 @@ export default {
   otherTask: "spotify, netflix, youtube, playlist, uber eats",
   // Sights that stand for their city.
   sight: {
-    "Rome, IT": "colosseum, coliseum, colosseo, coliseo, trevi, (musei|) vaticani, vatican museums",
-    "Paris, FR": "louvre, eiffel tower, (tour|torre) eiffel, eiffelturm, notre dame",
+    "Rome, IT":
+      "colosseum, coliseum, colosseo, coliseo, trevi, (musei|) vaticani, vatican museums",
+    "Paris, FR":
+      "louvre, eiffel tower, (tour|torre) eiffel, eiffelturm, notre dame",
     "Florence, IT": "uffizi",
     "Barcelona, ES": "sagrada familia, park guell, camp nou",
-    "London, GB": "london eye, big ben, british museum, tower of london, buckingham palace",
-    "New York, US": "statue of liberty, empire state building, times square, central park",
+    "London, GB":
+      "london eye, big ben, british museum, tower of london, buckingham palace",
+    "New York, US":
+      "statue of liberty, empire state building, times square, central park",
     "Athens, GR": "acropolis, acropoli, parthenon",
     "Amsterdam, NL": "rijksmuseum, van gogh museum, anne frank house",
     "Dubai, AE": "burj khalifa",

@@ -8,7 +8,8 @@ const grammar = {
   near: "vicino, vicino (a|al|alla|all|allo|ai), nei pressi (di|del|della), dalle parti di, intorno a, zona",
   via: "via, scalo a, passando (per|da), cambio a",
   here: "(sono|siamo|mi trovo|ci troviamo|abito|vivo) (a|ad|in)",
-  leave: "partenza, partire, parto, parte, parta, partiamo, partono, partano, partendo",
+  leave:
+    "partenza, partire, parto, parte, parta, partiamo, partono, partano, partendo",
   arrive: "arrivo, arrivare, arriva, arrivi, arriviamo, raggiungere",
   go: `andare, vado, va, vada, andiamo, andrò, portami, portarmi, visitare, raggiungere,
     (andare|vado|andiamo|arrivare|viaggio) in`,
@@ -17,10 +18,12 @@ const grammar = {
   at: "alle, le, delle, dalle, ore",
   between: "tra, fra",
   start: "andata, check in, ritiro, a partire, inizio",
-  return: "ritorno, rientro, torno, torniamo, tornare, tornando, ritornare, rientrare, rientrando, check out, riconsegna",
+  return:
+    "ritorno, rientro, torno, torniamo, tornare, tornando, ritornare, rientrare, rientrando, check out, riconsegna",
   until: "fino, fino (a|al|all|alla), sino (a|al)",
   article: "il, lo, la, l, i, gli, le, un, uno, una, qualche",
-  dayArticle: "il, l, dal, dall, al, all, del, dell, fino (al|all), sino al, giorno",
+  dayArticle:
+    "il, l, dal, dall, al, all, del, dell, fino (al|all), sino al, giorno",
   one: "un, uno, una",
   own: "(il|la|i|le|) (mio|mia|miei|mie|nostro|nostra|nostri|nostre)",
   and: "e, ed, più, anche, oltre a",
@@ -30,8 +33,10 @@ const grammar = {
   also: "e, anche, pure, inoltre, aggiungi",
   not: "non, senza, invece (di|del|dell|della|che), anziché, niente, evitare, lascia (stare|perdere)",
   no: "no",
-  correction: "anzi, no aspetta, aspetta, cioè, scusa, volevo dire, intendevo, facciamo, o meglio, ho cambiato idea",
-  instead: "invece, e se, che ne dici di, piuttosto, meglio, facciamo, prova, anzi, cambia (in|con)",
+  correction:
+    "anzi, no aspetta, aspetta, cioè, scusa, volevo dire, intendevo, facciamo, o meglio, ho cambiato idea",
+  instead:
+    "invece, e se, che ne dici di, piuttosto, meglio, facciamo, prova, anzi, cambia (in|con)",
   copula: "sarà, sarebbe, data",
   hedge: "solo, soltanto, circa",
   spot: {
@@ -44,14 +49,17 @@ const grammar = {
     ho, hai, ha, abbiamo, bisogno, cerca, cerco, cercami, cercando, cerchiamo, trova, trovami, trovare, mostra, mostrami, dimmi, dammi, fammi,
     vedere, compra, comprare, comprami, acquista, acquistare, chiama, chiamami, chiamare, prendere, prendi, fare, controlla, sapere,
     per (favore|piacere|cortesia), che, cosa, come, quando, dove, quale, quali, quanto, c'è, ci sono, sono, sto, ma, se, ora, adesso,
-    subito, orario, orari, disponibile, disponibili, tutti, tutto, allora, dunque, su, usa, ultimo`,
-  quality: "andata e ritorno, (prima|seconda) classe, doppie, singole, matrimoniali, piccolo, piccoli, piccola, altri, singolo",
-  greeting: "ciao, salve, buongiorno, buonasera, ehi, cosa (sai|puoi) fare, chi sei, come stai, aiuto",
+    subito, orario, orari, disponibile, disponibili, tutti, tutto, allora, dunque, su, ultimo`,
+  quality:
+    "andata e ritorno, (prima|seconda) classe, doppie, singole, matrimoniali, piccolo, piccoli, piccola, altri, singolo",
+  greeting:
+    "ciao, salve, buongiorno, buonasera, ehi, cosa (sai|puoi) fare, chi sei, come stai, aiuto",
   thanks: "grazie, grazie mille, ti ringrazio, arrivederci, basta così",
 };
 
 const time = {
-  number: `uno due tre quattro cinque sei sette otto nove dieci undici dodici tredici quattordici quindici sedici
+  number:
+    `uno due tre quattro cinque sei sette otto nove dieci undici dodici tredici quattordici quindici sedici
     diciassette diciotto diciannove venti ventuno ventidue ventitré ventiquattro venticinque ventisei ventisette
     ventotto ventinove trenta trentuno`.split(/\s+/),
   ordinal: ["primo"],
@@ -71,7 +79,9 @@ const time = {
     "dicembre, dic",
   ],
   partOfMonth: "inizio, metà, fine, primi di",
-  weekday: "lunedì martedì mercoledì giovedì venerdì sabato domenica".split(" "),
+  weekday: "lunedì martedì mercoledì giovedì venerdì sabato domenica".split(
+    " ",
+  ),
   daysAhead: {
     "-1": "ieri",
     0: "oggi, stasera, stanotte, stamattina, stamani, questa (sera|notte|mattina), questo pomeriggio",
@@ -105,18 +115,26 @@ const time = {
   fromNow: "da (oggi|adesso|ora)",
   later: "dopo, più tardi, posticipa, rimanda, sposta",
   earlier: "prima, anticipa",
-  shift: { 1: "il giorno (dopo|seguente|successivo)", "-1": "il giorno (prima|precedente)" },
+  shift: {
+    1: "il giorno (dopo|seguente|successivo)",
+    "-1": "il giorno (prima|precedente)",
+  },
   more: "in più, altra, altro, altre",
   fewer: "in meno",
   oclock: "e (mezza|mezzo|un quarto), in punto",
   daypart: "mattina, mattino, pomeriggio, sera",
   time: "mezzogiorno, mezzanotte",
   measure: "stella, stelle, minuti, ore, chilometri, scali, porte",
-  currency: { USD: "dollari, dollaro", GBP: "sterline", CHF: "franchi (svizzeri|)" },
+  currency: {
+    USD: "dollari, dollaro",
+    GBP: "sterline",
+    CHF: "franchi (svizzeri|)",
+  },
 };
 
 const party = {
-  people: "persona, persone, passeggero, passeggeri, ospiti, viaggiatori, di noi",
+  people:
+    "persona, persone, passeggero, passeggeri, ospiti, viaggiatori, di noi",
   adult: "adulto, adulti, adulta, adulte",
   child: [
     "bambino, bambina, bimbo, bimba, figlio, figlia, neonato, neonata",
@@ -128,8 +146,14 @@ const party = {
     "genitori, amici, amiche, colleghi",
   ],
   self: "io, me e, e (io|me), per me",
-  group: "gruppo, famiglia, siamo, saremo, (siamo|saremo|andiamo|viaggiamo|partiamo) in",
-  total: ["da (solo|sola), solo (io|per me)", "per una coppia, in coppia, in due", "in tre", "in quattro"],
+  group:
+    "gruppo, famiglia, siamo, saremo, (siamo|saremo|andiamo|viaggiamo|partiamo) in",
+  total: [
+    "da (solo|sola), solo (io|per me)",
+    "per una coppia, in coppia, in due",
+    "in tre",
+    "in quattro",
+  ],
   number: { 2: "un paio (di|d)" },
   ticket: "biglietto, biglietti, posto, posti",
   room: "camera, camere, stanza, stanze",
@@ -142,7 +166,8 @@ const wishes = {
   anyStops: "(anche|) con (scalo|scali)",
   cheapest: `(più|) (economico|economica|economici|economiche|conveniente|convenienti), meno (caro|cara|cari|costoso),
     (costa|costi|costano|spendere) (di|) (meno|poco), poco costoso, troppo (caro|cari), prezzo più basso`,
-  whichCheapest: "(qual|quale) (è|) (il|la|quello|quella) (più economico|più economica|meno caro|meno cara|più conveniente), quale costa (di|) meno",
+  whichCheapest:
+    "(qual|quale) (è|) (il|la|quello|quella) (più economico|più economica|meno caro|meno cara|più conveniente), quale costa (di|) meno",
   showMore: `(mostra|mostrami|fammi vedere|dammi) (di più|altro|altri|altre), mostrane altri, altri risultati, altre (opzioni|offerte|soluzioni),
     ce ne sono (altri|altre), c'è altro, qualcos'altro`,
   wayBack: "il ritorno, (viaggio|tratta) di ritorno, al contrario, per tornare",
@@ -158,7 +183,8 @@ export default {
     origin: "da dove, da (quale|che), (città|stazione|aeroporto) di partenza",
     destination: "dove, destinazione, in (quale|che) città",
     startDate: "quando, (che|quale|quali) (giorno|data|date)",
-    endDate: "fino a quando, ritorno, quando (torni|rientri|vuoi tornare|riparti), check out",
+    endDate:
+      "fino a quando, ritorno, quando (torni|rientri|vuoi tornare|riparti), check out",
     nights: "quante notti, quanti giorni",
     rooms: "quante (camere|stanze)",
     travellers: "quanti, quante persone",

@@ -74,7 +74,8 @@ function withSaidDays(known, said, { today, isEndAsked, isStay }) {
     const endDate = isStay ? weekend.endDate : null;
     dates = { ...known, ...weekend, endDate, month: null };
   } else if (start) {
-    const borrows = start.day && !start.month && start.monthsAhead === undefined;
+    const borrows =
+      start.day && !start.month && start.monthsAhead === undefined;
     const startDate =
       (borrows && end?.month && resolveStartBefore(start.day, end, today)) ||
       resolveStart(start, { today, around });
@@ -110,8 +111,13 @@ export function readDates(spans, known, settings) {
     dates.startDate = addDays(dates.startDate, shift);
   }
   if (endShift && dates.endDate) {
-    dates = { ...dates, endDate: addDays(dates.endDate, endShift), nights: null };
+    dates = {
+      ...dates,
+      endDate: addDays(dates.endDate, endShift),
+      nights: null,
+    };
   }
-  if (valueOf(spans, "oneWay")) return { ...dates, endDate: null, nights: null };
+  if (valueOf(spans, "oneWay"))
+    return { ...dates, endDate: null, nights: null };
   return dates;
 }

@@ -41,7 +41,8 @@ export function readParty(spans, known, answered) {
     party.travellers = adults ? counted : (total ?? counted);
     if (!children) Object.assign(party, { children: null, childAges: null });
   } else if (children) {
-    party.travellers = (known.travellers ?? 1) - (known.children ?? 0) + children;
+    party.travellers =
+      (known.travellers ?? 1) - (known.children ?? 0) + children;
   }
   const joining = sum(valuesOf(spans, "joining"));
   if (joining) {

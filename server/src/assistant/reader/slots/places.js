@@ -25,14 +25,17 @@ function roleOf(spans, at, previous) {
   if (has(cue, "leave")) return "from";
   const role = ROLES.find((tag) => has(cue, tag));
   if (role === "in" && has(lead, "arrive")) return "to";
-  return role ?? (has(cue, "go", "arrive") ? "to" : has(cue, "for") ? "for" : "bare");
+  return (
+    role ?? (has(cue, "go", "arrive") ? "to" : has(cue, "for") ? "for" : "bare")
+  );
 }
 
 function mentionsIn(spans, category) {
   const mentions = [];
   let lastAt = 0;
   for (const [at, { tags }] of spans.entries()) {
-    if (!tags.place || (tags.place.isAddress && category !== "transfer")) continue;
+    if (!tags.place || (tags.place.isAddress && category !== "transfer"))
+      continue;
     const previous = mentions.at(-1);
     const role = roleOf(spans, at, previous);
     const corrects = spans
@@ -40,7 +43,10 @@ function mentionsIn(spans, category) {
       .some((span) => has(span, "correction", "no"));
     const { known } = tags.place;
     const isSameCity =
-      role === "bare" && at === lastAt + 1 && known && previous?.known?.city === known.city;
+      role === "bare" &&
+      at === lastAt + 1 &&
+      known &&
+      previous?.known?.city === known.city;
     lastAt = at;
     // "London Heathrow" is one place.
     if (isSameCity) Object.assign(previous, tags.place);
@@ -66,13 +72,17 @@ function pick(mentions, roles) {
 }
 
 function routeOf(mentions, category) {
-  const firm = mentions.filter(({ isLoose }) => !isLoose || mentions.length < 3);
+  const firm = mentions.filter(
+    ({ isLoose }) => !isLoose || mentions.length < 3,
+  );
   let origin = pick(firm, ["from", "between"]) ?? pick(firm, ["here"]);
   let destination = pick(firm, ["to"]) ?? pick(firm, ["instead"]);
   const rest = firm.filter(
     ({ role, known }) =>
       ["bare", "in", "for", "near"].includes(role) &&
-      (known || (role === "bare" && firm.length < 3) || category === "transfer"),
+      (known ||
+        (role === "bare" && firm.length < 3) ||
+        category === "transfer"),
   );
   if (!origin && !destination && rest.length === 1) {
     const [only] = rest;
@@ -85,7 +95,9 @@ function routeOf(mentions, category) {
   origin ??= [...known, ...rest].find(
     (mention) => opensRoute(mention) && (mention.known || firm.length === 2),
   );
-  destination ??= known.find((mention) => mention !== origin && !isArea(mention));
+  destination ??= known.find(
+    (mention) => mention !== origin && !isArea(mention),
+  );
   destination ??= known.find((mention) => mention !== origin);
   return { origin, destination };
 }
@@ -95,9 +107,11 @@ export function readPlaces(spans, category) {
   const mentions = mentionsIn(spans, category);
   const also = mentions.filter(({ role, known }) => role === "also" && known);
   const route = routeOf(mentions, category);
-  if (!category || ROUTE_CATEGORIES.includes(category)) return { ...route, also };
+  if (!category || ROUTE_CATEGORIES.includes(category))
+    return { ...route, also };
   const roles = ["instead", "in", "to", "for", "bare", "near", "here", "from"];
-  const isPickUp = category === "car" && route.origin && !pick(mentions, ["in"]);
+  const isPickUp =
+    category === "car" && route.origin && !pick(mentions, ["in"]);
   const destination = isPickUp ? route.origin : pick(mentions, roles);
   return { destination, also };
 }

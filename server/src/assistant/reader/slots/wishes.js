@@ -13,8 +13,11 @@ export function readWishes(spans, known, text) {
     sort: said("cheapest") ? "cheapest" : known.sort,
     page: said("showMore") ? (known.page ?? 0) + 1 : null,
     currency:
-      spans.findLast((span) => has(span, "money"))?.tags.money ?? known.currency,
+      spans.findLast((span) => has(span, "money"))?.tags.money ??
+      known.currency,
     keywords:
-      isTour && subject ? text.slice(subject.start, subject.end) : known.keywords,
+      isTour && subject
+        ? text.slice(subject.start, subject.end)
+        : known.keywords,
   };
 }
