@@ -36,6 +36,7 @@ const PillButton = ({
 const styles = StyleSheet.create({
   pill: {
     minHeight: sizes.control,
+    minWidth: 160,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
