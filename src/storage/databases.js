@@ -67,6 +67,10 @@ export const createDatabases = () => {
         // Opening creates a missing file, which a phone would refuse to delete.
         const sql =
           connections.get(userId) ?? (await openDatabaseAsync(fileOf(userId)));
+        connections.set(userId, sql);
+        // An app killed mid-write leaves a journal of old pages beside the
+        // file. Deleting the file would leave it there, and any write removes it.
+        await sql.execAsync("PRAGMA application_id = 0");
         connections.delete(userId);
         await sql.closeAsync();
         await deleteDatabaseAsync(fileOf(userId));

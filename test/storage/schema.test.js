@@ -1,3 +1,4 @@
+import { writeFileSync } from "node:fs";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createDatabases } from "@storage/databases";
 import { migrate, MIGRATIONS } from "@storage/schema";
@@ -44,4 +45,13 @@ test("an account can be erased whether it is open, closed or already gone", asyn
   await expect(databases.of("open").saved.page()).rejects.toMatchObject({
     code: "unauthorized",
   });
+});
+
+test("erasing also removes the journal of a write that was cut short", async () => {
+  const databases = createDatabases();
+  await databases.open("killed");
+  const file = phone.databaseFiles().find((path) => path.includes("killed"));
+  writeFileSync(`${file}-journal`, Buffer.alloc(8192));
+  await databases.erase("killed");
+  expect(phone.databaseFiles()).toEqual([expect.stringContaining("schema.db")]);
 });
