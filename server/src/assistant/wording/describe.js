@@ -15,9 +15,9 @@ export function qualifierOf(place, { language }) {
   return place.state ?? (country && placeName(country, language));
 }
 
-function spokenPlace(place, style, { qualified }) {
+function spokenPlace(place, style) {
   if (!place) return null;
-  const qualifier = qualified && qualifierOf(place, style);
+  const qualifier = qualifierOf(place, style);
   return {
     name: words(
       placeName(place, style.language),
@@ -38,7 +38,7 @@ function where(category, from, to, { place }) {
 /** "Trains to Porto". In a language that code cannot write, just the places. */
 export function titleOf({ category, origin, destination }, style) {
   const [from, to] = [origin, destination].map((place) =>
-    spokenPlace(place, style, { qualified: false }),
+    spokenPlace(place, style),
   );
   const { say } = style;
   if (!say) return [from?.name, to?.name].filter(Boolean).join(" – ");
@@ -57,7 +57,7 @@ export function nounOf({ category, directOnly }, { say }) {
 /** "flights from Rome to Birmingham (United Kingdom)" */
 export function subjectOf(search, style) {
   const [from, to] = [search.origin, search.destination].map((place) =>
-    spokenPlace(place, style, { qualified: true }),
+    spokenPlace(place, style),
   );
   return words(
     nounOf(search, style),

@@ -1,7 +1,7 @@
 import { ROUTE_CATEGORIES } from "../plan.js";
 import { COUNTRY_CATEGORIES, nounOf } from "./describe.js";
 import { dateParts } from "./formats.js";
-import { groupsOf } from "./summary.js";
+import { groupsOf, PLACE_PROBLEMS } from "./summary.js";
 import { capitalise } from "./words.js";
 
 const PRICED_CATEGORIES = ["flight", "hotel", "tour"];
@@ -47,6 +47,7 @@ export const hasNearbyDates = ({ cards }) =>
 function linkDropsDate({ search, cards: [card] }) {
   return (
     search.startDate &&
+    search.missing.length === 0 &&
     !COUNTRY_CATEGORIES.includes(search.category) &&
     card?.priceKind === "none" &&
     !card.startAt
@@ -74,6 +75,16 @@ export function notesOn(results, style) {
     results.some(({ cards }) => cards[0]?.category === "insurance") &&
       say.note.insurance,
   ];
+}
+
+/** What is missing, and any place that stood in the way of a card. */
+function fieldsToAsk({ missing, problems, showable, origin }) {
+  const unusable = problems
+    .filter(({ code }) => !showable && PLACE_PROBLEMS.includes(code))
+    .map(({ code, value }) =>
+      code !== "samePlace" && value === origin?.name ? "origin" : "destination",
+    );
+  return [...missing, ...unusable];
 }
 
 function topicOf(field, { category, missing }) {
@@ -107,7 +118,7 @@ const TOPICS = [
 export function questionFor(results, { say, and }) {
   const wanted = new Set(
     results.flatMap(({ search }) =>
-      search.missing.map((field) => topicOf(field, search)),
+      fieldsToAsk(search).map((field) => topicOf(field, search)),
     ),
   );
   const parts = TOPICS.filter(

@@ -1,6 +1,8 @@
 import { COUNTRY_CATEGORIES, datesOf, subjectOf } from "./describe.js";
 import { words } from "./words.js";
 
+export const PLACE_PROBLEMS = ["unknownPlace", "samePlace", "noAirport"];
+
 /** Map.groupBy, which Node 20 lacks, as a list of groups. */
 export function groupsOf(items, keyOf) {
   const groups = new Map();
@@ -49,7 +51,9 @@ function sentenceOf(clauses, earlier, { say, and }) {
 
 function isWorthRepeating({ search, found }) {
   if (found) return Boolean(found.link) && found.status !== "noMore";
-  const hasProblem = search.problems.some(({ code }) => code.endsWith("Place"));
+  const hasProblem = search.problems.some(({ code }) =>
+    PLACE_PROBLEMS.includes(code),
+  );
   return Boolean(search.origin || search.destination) && !hasProblem;
 }
 

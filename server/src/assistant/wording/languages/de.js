@@ -29,7 +29,7 @@ function declined(name, article) {
       : "$1n",
   );
   return article === "den"
-    ? adjectives.replace(/^Niederlande/, "$&n")
+    ? adjectives.replace(/Niederlande|Emirate/, "$&n")
     : adjectives;
 }
 
@@ -44,8 +44,11 @@ const after = (grammaticalCase, prepositions) => (place) => {
   return `${CONTRACTIONS[lead] ?? lead} ${declined(place.name, article)}`;
 };
 
-const inOrOn = ({ name, kind }) =>
-  kind === "island" || PLURAL_ISLANDS.test(name) ? "auf" : "in";
+function inOrOn({ name, kind }) {
+  if (kind === "island" || PLURAL_ISLANDS.test(name)) return "auf";
+  return kind === "region" && /küste|Algarve/.test(name) ? "an" : "in";
+}
+
 const to = after("accusative", (place) => ["nach", inOrOn(place)]);
 const from = after("dative", () => ["von"]);
 
@@ -125,7 +128,7 @@ export default {
     origin: "wo startest du",
     destination: "wohin geht die Reise",
     country: "um welches Land geht es",
-    date: "wann soll es losgehen",
+    date: "an welchem Tag",
     dates: "um welchen Zeitraum geht es",
     nights: "wie viele Nächte bleibst du",
     returnDate: "wann geht es zurück",

@@ -6,6 +6,11 @@ const TAKES_THE =
 const named = ({ name, isArea }) =>
   isArea && TAKES_THE.test(name) ? `the ${name}` : name;
 
+function inOrAt({ name, kind, isArea }) {
+  if (kind === "airport" || kind === "station") return "at";
+  return isArea && /(?<!Ivory) Coast|Riviera|^Isle/.test(name) ? "on" : "in";
+}
+
 const date = ({ day, month, year, monthFirst }) =>
   monthFirst
     ? [words(month, day), year].filter(Boolean).join(", ")
@@ -37,8 +42,7 @@ export default {
 
   // Each takes places of the form {name, kind, isArea}.
   place: {
-    in: (place) =>
-      `${["airport", "station"].includes(place.kind) ? "at" : "in"} ${named(place)}`,
+    in: (place) => `${inOrAt(place)} ${named(place)}`,
     for: (place) => `for ${named(place)}`,
     to: (place) => `to ${named(place)}`,
     from: (place) => `from ${named(place)}`,
@@ -98,7 +102,7 @@ export default {
     origin: "where are you leaving from",
     destination: "where are you going",
     country: "which country is it for",
-    date: "when do you want to go",
+    date: "on which day",
     dates: "what are your dates",
     nights: "how many nights are you staying",
     returnDate: "when are you coming back",

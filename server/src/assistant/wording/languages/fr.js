@@ -37,6 +37,7 @@ const after = (preposition) => (place) => {
 };
 
 function at(place) {
+  if (place.name === "Israël") return "en Israël";
   const [article, name] = split(place);
   return (AT[article] ?? "à ") + name;
 }

@@ -40,6 +40,7 @@ const before = (word, name) =>
 function at(place) {
   const { name } = place;
   if (/^(Regno|Lazio)\b/.test(name)) return `nel ${name}`;
+  if (name.startsWith("Il ")) return `al ${name.slice(3)}`;
   const article = articleOf(place);
   if (article || name === "Israele") {
     return `${WITH_ARTICLE.in[article] ?? "in"} ${name}`;
@@ -53,7 +54,10 @@ function towards(place) {
 }
 
 const from = (place) =>
-  before(WITH_ARTICLE.da[articleOf(place)] ?? "da", place.name);
+  before(WITH_ARTICLE.da[articleOf(place)] ?? "da", place.name).replace(
+    /^da Il /,
+    "dal ",
+  );
 
 const date = ({ day, month, year }) =>
   words(day === 1 ? "1º" : day, month, year);
