@@ -14,8 +14,8 @@ before(async () => {
 });
 
 after(async () => {
-  await backend.stop();
   await partners.close();
+  await backend.stop();
 });
 
 async function openChat(t, permissions = ["microphone"]) {

@@ -64,7 +64,7 @@ describe("a recogniser that fails", () => {
     const rig = start({}, HANDS_FREE);
     await rig.hold();
     await rig.say("flights to");
-    rig.phone.breakRun("interrupted");
+    rig.phone.emit("error", { error: "interrupted" });
     await rig.release();
     await clock.pass(20000);
     expect(rig.state).toMatchObject({ phase: "idle", notice: "interrupted" });
@@ -127,6 +127,27 @@ test("a stop that the voice refuses is made again", async () => {
   jest.spyOn(rig.phone.synthesis, "stop").mockRejectedValueOnce(new Error());
   await rig.hold();
   expect(rig.phone.overlapped).toBe(false);
+});
+
+test("a press waits for a voice that talks on after its stop", async () => {
+  const rig = start({}, HANDS_FREE);
+  await rig.ask("a hotel");
+  await rig.until(() => rig.phone.speaking);
+  const { stop } = rig.phone.synthesis;
+  rig.phone.synthesis.stop = async () => setTimeout(stop, 900);
+  await rig.hold();
+  expect(rig.phone.overlapped).toBe(false);
+});
+
+test("the late end of an abort does not kill the next run", async () => {
+  const rig = start({
+    carry: (deliver) => setTimeout(deliver, 700),
+    startErrors: ["busy"],
+  });
+  rig.loop.press();
+  await clock.pass(10000);
+  expect(rig.phone.microphoneOpen).toBe(true);
+  expect(rig.phone.runs).toHaveLength(2);
 });
 
 test("results count even when the start event is lost", async () => {

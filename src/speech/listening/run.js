@@ -88,6 +88,9 @@ export function startRun({ engine, sharesEvents }, options, handlers) {
       if (event?.error === "aborted") {
         // A phone answers every abort with this error, and then an end.
         foreignEndDue = sharesEvents && !over;
+      } else if (event?.error === "interrupted") {
+        // At once, or a release before the end event would send a fragment.
+        fail(event.error);
       } else if (!over && !error) {
         error = event?.error ?? "unknown";
         timer.set(END_LIMIT_MS, cutOff);

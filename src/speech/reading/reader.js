@@ -8,8 +8,9 @@ export const VOICE_RANGE = { min: 0.5, max: 2 };
 // Far below Android's 4,000, so that a lost "done" is noticed soon.
 const PIECE_LENGTH = 240;
 const CALL_LIMIT_MS = 300;
-const TAIL_CHECKS = 20;
-const TAIL_CHECK_MS = 100;
+const TAIL_AFTER_STOP_MS = 1000;
+const TAIL_AFTER_DONE_MS = 2000;
+const TAIL_CHECK_MS = 50;
 
 const inRange = (value) =>
   Math.min(VOICE_RANGE.max, Math.max(VOICE_RANGE.min, value || 1));
@@ -34,10 +35,22 @@ export function createReader({ engine, os, prepare }) {
 
   const stopEngine = () => engine.stop().then(() => true);
 
+  // Sound can outlast both a stop and the engine's "done".
+  async function fallsSilent(limitMs) {
+    const deadline = Date.now() + limitMs;
+    while (await bounded(() => engine.isSpeakingAsync(), CALL_LIMIT_MS)) {
+      if (Date.now() >= deadline) {
+        return false;
+      }
+      await pause(TAIL_CHECK_MS);
+    }
+    return true;
+  }
+
   function hush() {
-    hushed = bounded(stopEngine, CALL_LIMIT_MS).then(
-      (stopped) => stopped || bounded(stopEngine, CALL_LIMIT_MS),
-    );
+    hushed = bounded(stopEngine, CALL_LIMIT_MS)
+      .then((stopped) => stopped || bounded(stopEngine, CALL_LIMIT_MS))
+      .then(() => fallsSilent(TAIL_AFTER_STOP_MS));
   }
 
   function cancel() {
@@ -64,20 +77,6 @@ export function createReader({ engine, os, prepare }) {
     return utterance.outcome;
   }
 
-  // "Done" can come while sound is still on its way out.
-  async function waitForSilence(own) {
-    own.cancel = hush;
-    for (let check = 0; check < TAIL_CHECKS && reading === own; check++) {
-      if (!(await bounded(() => engine.isSpeakingAsync(), CALL_LIMIT_MS))) {
-        return;
-      }
-      await pause(TAIL_CHECK_MS);
-    }
-    if (reading === own) {
-      hush();
-    }
-  }
-
   async function read(own, text, { language, voiceId, rate, pitch }) {
     const [known] = await Promise.all([voices.current(), prepare()]);
     const options = {
@@ -98,7 +97,10 @@ export function createReader({ engine, os, prepare }) {
         return outcome === "refused" ? "failed" : outcome;
       }
     }
-    await waitForSilence(own);
+    own.cancel = hush;
+    if (!(await fallsSilent(TAIL_AFTER_DONE_MS)) && reading === own) {
+      hush();
+    }
     return "finished";
   }
 
