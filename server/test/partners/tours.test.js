@@ -129,12 +129,17 @@ test("a day trip from afar that names the place is kept", async (t) => {
   assert.equal((await find(tour())).status, "priced");
 });
 
-test("a lesser namesake is not priced with its famous twin's tours", async (t) => {
-  const { find, requests } = await partnersOnStandIns(t);
-  const { status, link } = await find(tour({ destination: "Paris, Texas" }));
-  assert.equal(status, "searchOnly");
-  assert.match(new URL(link.url).searchParams.get("q"), /^Paris, Texas/);
-  assert.equal(requests.length, 0);
+test("a lesser namesake gets only tours that name its state or country", async (t) => {
+  const { find, requests } = await withTours(t, [
+    { title: "Paris by night", productUrl: at("Paris") },
+    { title: "Paris ranch day", description: "A day in Texas." },
+  ]);
+  const { offers } = await find(tour({ destination: "Paris, Texas" }));
+  assert.match(requests[0].body.searchTerm, /^Paris, Texas/);
+  assert.deepEqual(
+    offers.map((offer) => offer.name),
+    ["Paris ranch day"],
+  );
 });
 
 test("titles lose markup, addresses and control characters, and are cut short", async (t) => {

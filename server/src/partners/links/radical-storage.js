@@ -2,10 +2,6 @@ import { isLesserNamesake, slugOf } from "../place-terms.js";
 
 const SITE = "https://radicalstorage.com";
 const KINDS_WITH_A_PAGE = ["city", "airport", "station", "island"];
-const SLUG_EXCEPTIONS = new Map([
-  ["new-york-city", "new-york"],
-  ["frankfurt-am-main", "frankfurt"],
-]);
 
 // A slug holds no country, so Paris, Texas would open Paris, France.
 const hasPage = (place) =>
@@ -18,7 +14,7 @@ export default {
     const slug = hasPage(destination) && slugOf(destination.city);
     if (!slug) return { url: `${SITE}/`, carries: [] };
     return {
-      url: `${SITE}/luggage-storage/${SLUG_EXCEPTIONS.get(slug) ?? slug}`,
+      url: `${SITE}/luggage-storage/${slug}`,
       carries: ["destination"],
     };
   },

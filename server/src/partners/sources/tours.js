@@ -1,7 +1,7 @@
 import { unescape } from "node:querystring";
-import { fold } from "../../places/index.js";
+import { countryOf, fold } from "../../places/index.js";
 import { dayAfter, dayRange } from "../days.js";
-import { isOnDomain, moneyOf, nameOf, rowsOf } from "../offers.js";
+import { isOnDomain, isText, moneyOf, nameOf, rowsOf } from "../offers.js";
 import { PartnerError } from "../partner-error.js";
 import {
   isLesserNamesake,
@@ -19,9 +19,7 @@ const PRODUCTS_ASKED = 30;
 const DAY_TRIP_KM = 150;
 
 function canPrice(search, { today }) {
-  const { destination } = search;
-  // A text search for Paris, Texas finds tours of Paris, France, and nothing tells them apart.
-  if (!destination || isLesserNamesake(destination)) return false;
+  if (!search.destination) return false;
   const days = dayRange(search, today);
   return !days || days.from <= dayAfter(today, MAX_DAYS_AHEAD);
 }
@@ -64,14 +62,21 @@ function unwrap(body) {
   return { rows: rowsOf(body.products.results) };
 }
 
+const mentions = (text, name) => ` ${fold(text)} `.includes(` ${fold(name)} `);
+
 // A product's address names its town: /tours/Rome/…. A trip from afar names its goal in the title.
 function isElsewhere(name, url, place) {
   const town = /\/tours\/([^/?#]+)\//.exec(url)?.[1];
-  const inTitle = ` ${fold(name)} `.includes(` ${fold(place.city)} `);
-  return (
-    Boolean(town) &&
-    !inTitle &&
-    namesAnotherPlace(unescape(town), place, DAY_TRIP_KM)
+  if (!town || mentions(name, place.city)) return false;
+  return namesAnotherPlace(unescape(town), place, DAY_TRIP_KM);
+}
+
+// A text search for Paris, Texas also finds Paris, France. Only the state or country tells them apart.
+function mayBeNamesakes({ title, description }, place) {
+  if (place.kind === "country" || !isLesserNamesake(place)) return false;
+  const text = [title, description].filter(isText).join(" ");
+  return ![place.state, countryOf(place)?.name].some(
+    (area) => area && !mentions(place.city, area) && mentions(text, area),
   );
 }
 
@@ -100,7 +105,9 @@ function tourOffer({ title, productUrl: url, pricing }, place) {
 async function search(query, traveller, account) {
   const { rows } = await account.ask(request(query, traveller, account));
   return {
-    offers: rows.flatMap((row) => tourOffer(row, query.destination) ?? []),
+    offers: rows
+      .filter((row) => !mayBeNamesakes(row, query.destination))
+      .flatMap((row) => tourOffer(row, query.destination) ?? []),
   };
 }
 
