@@ -23,7 +23,7 @@ test("partners are asked while the model reads, and not again when it agrees", a
   assert.equal(standIns.requests.length, 1);
 });
 
-test("a wrong early guess is neither shown nor waited for", async (t) => {
+test("a wrong early guess is never shown", async (t) => {
   const { say, standIns } = await startConversation(t, {
     respond: async () => {
       await until(() => standIns.requests.length);
