@@ -29,8 +29,7 @@ function readArguments() {
 
 async function answerAll(cases, env) {
   const model = hasModel(env) && createModelReader({ env, log: console });
-  const { signal } = new AbortController();
-  const read = model ? (ask) => model.read({ ...ask, signal }) : readSentence;
+  const read = model ? model.read : readSentence;
   const answers = [];
   for (const one of cases) {
     const answer = await answerCase(read, one).catch((error) => {

@@ -1,5 +1,6 @@
 import { fold } from "../../src/places/fold.js";
 import { nearestAirport } from "./airports.js";
+import { FAME } from "./cities.js";
 import {
   geoName,
   inEachLanguage,
@@ -11,7 +12,7 @@ import {
 
 const COUNTRIES_WITH_STATES = "US CA AU GB IT ES FR DE AT".split(" ");
 const STATE_TITLE =
-  /^(?:State of|Estado de|Stato d\w+|État d[eu]|Région|Regione|Land|Freistaat) /;
+  /^(?:(?:(?:Free )?State|Principality|Free and Hanseatic City) of|(?:Estado|Región|Comunidad(?: Autónoma| Foral)?|Principado) del?|Stato d\w+|État d[eu]|Région(?: d[eu])?|Regione|Land|Freistaat) | Region$/;
 
 /** Islands and informal regions, which GeoNames' city list lacks. */
 export function buildAreas(airports) {
@@ -37,7 +38,7 @@ function toArea(kind, columns, airports) {
     lon,
     population: thousands * 1000,
     // Areas are listed because travellers go there, so they count as famous.
-    size: thousands * 10_000,
+    size: thousands * 1000 * FAME,
     wellKnown: true,
     airports: items(codes),
   };
@@ -61,7 +62,7 @@ function groupBy(cities, keyOf) {
 }
 
 // A state or country is placed at, and flown to through, its largest city with an airport.
-function summarise(cities) {
+function summarise(cities, fame = 1) {
   const [gateway] = cities.toSorted(
     (a, b) => b.hasAirport - a.hasAirport || b.population - a.population,
   );
@@ -69,8 +70,17 @@ function summarise(cities) {
   const population = cities
     .filter((city) => !city.isDistrict)
     .reduce((sum, city) => sum + city.population, 0);
-  const wellKnown = true;
-  return { country, lat, lon, iata, airports, population, wellKnown };
+  const size = population * fame;
+  return {
+    country,
+    lat,
+    lon,
+    iata,
+    airports,
+    population,
+    size,
+    wellKnown: true,
+  };
 }
 
 function withAdditions(areas, file) {
@@ -80,7 +90,7 @@ function withAdditions(areas, file) {
     area.name = name || area.name;
     area.names = translations(names, area.names);
   }
-  return areas.map((area) => ({ ...area, size: area.population }));
+  return areas;
 }
 
 export function buildStates(cities) {
@@ -110,7 +120,7 @@ export function buildCountries(cities) {
       .replace(" & ", " and ");
   const countries = groupBy(cities, (city) => city.country).map(
     ([id, members]) => ({
-      ...summarise(members),
+      ...summarise(members, FAME),
       id,
       kind: "country",
       name: nameOf(id, "en"),

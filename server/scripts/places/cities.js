@@ -21,7 +21,7 @@ const VANISHED = new Set(["PPLH", "PPLQ", "PPLW", "PPLCH"]);
 const DISTRICT = "PPLX";
 // A destination known the world over is as big as its visitors make it, and a district
 // is seldom meant by its bare name. Both keep "Venice" in Italy for an American.
-const FAME = 10;
+export const FAME = 10;
 
 const smallestIn = (country) =>
   SMALLEST_POPULATION.find(([, countries]) =>

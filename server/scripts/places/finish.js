@@ -59,6 +59,17 @@ function yieldToCities(area, namesakes) {
   if (city) area.size = Math.floor(city.size / 11);
 }
 
+// Mexico City is "Mexico" in French, but a traveller who says so mostly means the country.
+function yieldToCountries(places) {
+  for (const capital of places.filter((place) => place.capital)) {
+    const country = places.find((place) => place.id === capital.country);
+    if (country.name === capital.name) continue;
+    capital.keys = capital.keys.filter(
+      (key) => key === fold(capital.name) || !country.keys.includes(key),
+    );
+  }
+}
+
 // A town of the same name on an island or by a lake is no other destination.
 const isRival = (place, other) =>
   other.country !== place.country || !isWithin(SAME_SPOT_KM, place, other);
@@ -66,6 +77,7 @@ const isRival = (place, other) =>
 /** Gives places their lookup keys and flags, and sorts them best known first. */
 export function finishTable(places) {
   for (const place of places) place.keys = keysOf(place);
+  yieldToCountries(places);
   const namesakes = byKey(places);
 
   for (const place of places) {
@@ -82,7 +94,9 @@ export function finishTable(places) {
     const all = namesakes.get(fold(place.name)) ?? [place];
     // A capital wins its name, yet San José's traveller should still hear "Costa Rica".
     const likely = contenders(all.map((one) => ({ ...one, capital: false })));
-    place.shared = likely.some((other) => isRival(place, other));
+    place.shared = likely.some(
+      (other) => other.id !== place.id && isRival(place, other),
+    );
   }
   return places.sort((a, b) => b.size - a.size || (a.id < b.id ? -1 : 1));
 }
