@@ -25,13 +25,14 @@ for (const [name, history] of Object.entries(HISTORIES)) {
       ["for three", { travellers: 3 }],
       ["one more child", { travellers: 3, children: 1 }],
       ["direct only", { directOnly: true }],
+      ["what about by train", { category: "train", endDate: null }],
       ["cheaper", { sort: "cheapest" }],
       ["show more", { page: 1 }],
       ["in dollars", { currency: "USD" }],
     ]) {
       test(text, () => {
-        assert.deepEqual(searchesOf([...history, text]), [
-          { ...flight, ...change },
+        assert.deepEqual(read([...history, text]).searches, [
+          { ...searches[0], ...change },
         ]);
       });
     }

@@ -28,6 +28,13 @@ describe("categories and places", () => {
       ["a bus no wait a train from paris to lyon", "train", "paris", "lyon"],
       ["not by plane, a bus to Berlin", "bus", null, "Berlin"],
       ["a nice hostel in Xyzzyville", "hotel", null, "Xyzzyville"],
+      [
+        "taxi from Faro airport to hotel avenida",
+        "transfer",
+        "Faro airport",
+        "hotel avenida",
+      ],
+      ["LHR to JFK", "flight", "LHR", "JFK"],
       ["taxi to my hotel in Oslo", "transfer", null, "Oslo"],
       ["biglietti per il Colosseo", "tour", null, "Rome, IT"],
       ["I need data on my phone in Turkey", "esim", null, "Turkey"],
@@ -56,6 +63,11 @@ describe("dates", () => {
       ["hotel in Oslo next weekend", "2027-01-16", "2027-01-17"],
       ["car in Oslo until Friday next week", null, "2027-01-15"],
       ["train to Oslo at 5 pm in three days", "2027-01-09", null],
+      [
+        "voli per Oslo dall'8 all'11 maggio per due",
+        "2027-05-08",
+        "2027-05-11",
+      ],
       ["volo per Oslo a Pasquetta", "2027-03-29", null],
       ["Mietwagen in Palma vom 3. bis 7. März", "2027-03-03", "2027-03-07"],
       ["flight to Oslo on 3 May 2020", "2020-05-03", null],
@@ -141,5 +153,15 @@ test("a second leg starts where the first ends", () => {
         startDate: "2027-05-06",
       },
     ],
+  );
+});
+
+test("a route with no means is searched beside what comes with it", () => {
+  const { searches } = read(
+    "Rome to Lisbon 12 to 15 May, with a hotel and an eSIM",
+  );
+  assert.deepEqual(
+    searches.map(({ category }) => category),
+    ["flight", "hotel", "esim"],
   );
 });

@@ -7,6 +7,7 @@ const ACTIONS = {
   tour: ["visits"],
   transfer: ["books"],
 };
+const MEANS = ["flight", "train", "bus", "car", "transfer"];
 const LINKS = ["and", "or", "with", "then"];
 const LEAD_IN = ["article", "quality", "hesitation", "cheapest", "direct"];
 
@@ -32,7 +33,7 @@ function isIncidental(spans, at) {
   const cue = spans[index];
   if (has(cue, "own")) return true;
   const isDefinite = index < at - 1 && !has(spans[index + 1], "one");
-  return has(cue, "near") || (isDefinite && has(cue, "to", "from", "in", "of"));
+  return isDefinite && has(cue, "near", "to", "from", "in", "of");
 }
 
 function mentionAt(spans, at, actions) {
@@ -85,12 +86,25 @@ const reachOf = (spans) =>
 /** Cuts the message into one clause for each thing asked for. */
 export function splitClauses(spans, mentions) {
   const heads = [];
+  // In "Rome to Lisbon, with a hotel" the route is a request too, of no category yet.
+  const link = indexBefore(spans, mentions[0].at, LEAD_IN);
+  const ends = spans
+    .slice(0, link + 1)
+    .filter((span) => span.tags.place?.known);
+  const opensWithRoute =
+    has(spans[link], "and", "with") &&
+    ends.length > 1 &&
+    anyHas(spans.slice(0, link), "to") &&
+    !mentions.some(({ category }) => MEANS.includes(category));
+  if (opensWithRoute) heads.push({ from: 0, category: null });
+  const firstFrom = opensWithRoute ? link : 0;
   let previous;
   for (const [index, mention] of mentions.entries()) {
     const head = heads.at(-1);
-    const from = previous ? boundary(spans, previous, mention) : 0;
+    const from = previous ? boundary(spans, previous, mention) : firstFrom;
     const between = previous ? spans.slice(previous.at, mention.at) : [];
-    if (anyHas(between, "correction")) {
+    const isDropped = anyHas(between, "therefore") && !anyHas(between, "place");
+    if (isDropped || anyHas(between, "correction")) {
       head.category = mention.category;
     } else if (from >= 0 && head?.category !== mention.category) {
       heads.push({ from, category: mention.category });

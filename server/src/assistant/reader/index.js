@@ -37,7 +37,7 @@ function remember(state, { searches, trip, language }) {
 
 function readMessage(text, lastReply, state, { today, locale }) {
   const tokens = tokenize(text);
-  const hints = { conversation: state.language, locale };
+  const hints = { conversation: state.language, locale, text };
   const language = detectLanguage(tokens, hints);
   if (!language) {
     const { code } = expectedLanguage(hints);

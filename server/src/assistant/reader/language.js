@@ -19,7 +19,7 @@ const OTHER_LANGUAGE_HANDICAP = 7;
 function vote(language, { word, beforePlace }) {
   // The "a" of "hotel a Prato" is in every language, but says where only in some.
   const tags = beforePlace && language.book?.next.get(word)?.tags;
-  if (tags?.in) return OWN_WORD_VOTE + CONVERSATION_VOTE;
+  if (tags?.in || tags?.to) return OWN_WORD_VOTE + CONVERSATION_VOTE;
   if (language.ownWords.has(word)) return OWN_WORD_VOTE;
   const rank = language.ranks.get(word);
   return rank ? Math.min(OWN_WORD_VOTE, Math.log(40000 / rank)) : 0;
@@ -46,7 +46,9 @@ function tellingWords(tokens) {
     const place = placeNameLength(tokens, at);
     const neutral =
       place || longestPhrase(internationalBook, tokens, at)?.length;
-    if (place && words.at(-1)?.at === at - 1) words.at(-1).beforePlace = true;
+    if (place && at > 1 && words.at(-1)?.at === at - 1) {
+      words.at(-1).beforePlace = !LANGUAGES[0].ranks.has(tokens[at].word);
+    }
     if (!neutral && tokens[at].kind === "word")
       words.push({ ...tokens[at], at });
     at += neutral || 1;
@@ -84,7 +86,8 @@ export function detectLanguage(tokens, hints) {
   for (const language of [...LANGUAGES, ...OTHER_LANGUAGES]) {
     const score = words.reduce(
       (sum, token) => sum + vote(language, token) * weightOf(token),
-      headStart(language),
+      headStart(language) +
+        (language.marks?.test(hints.text) ? OWN_WORD_VOTE : 0),
     );
     if (score > best.score) best = { score, language };
   }

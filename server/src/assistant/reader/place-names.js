@@ -32,7 +32,9 @@ function surroundings(spans, at) {
   return {
     cued: has(cue, ...CUES),
     hinted:
-      has(cue, ...VERBS, "category", "place") || has(next, "to", "category"),
+      has(cue, ...VERBS, "category", "place") ||
+      has(next, "to", "category") ||
+      (next && !next.ordinary && placeByCode(next.words)),
     afterArticle,
     // In "in nice hotels" and "to split the cost" the word is not a place.
     modifies:
@@ -56,10 +58,13 @@ function isMeant(span, around, language) {
       return !isTime;
     return span.capital && cued && !afterArticle && !isTime && isMajor(place);
   }
+  if (place.kind === "country" && span.words.includes(" ")) return true;
   if (!span.ordinary) return cued || hinted || alone || isMajor(place);
   if (span.capital) return isMajor(place) || (cued && !modifies);
   const isOwnName =
     placeName(place, language.code).length === span.words.length;
+  const isTerminus = ["station", "airport"].includes(place.kind);
+  if (isTerminus && span.words.length > 6) return cued || hinted;
   if (!isOwnName) return false;
   if (!isMajor(place)) {
     return cued && !modifies && !afterArticle && place.population > 15_000;
@@ -111,7 +116,12 @@ function placeAt(spans, at, { language, wordsOf, lookups, wantsRide }) {
     const text = span.tags.sight;
     return { length: 1, text, known: resolvePlace(text, {}), isSight: true };
   }
-  const mayOpenAddress = wantsRide && has(span, "otherTopic", "subject");
+  const namesHotel =
+    span.tags.category === "hotel" &&
+    spans[at + 1] &&
+    isUntagged(spans[at + 1]);
+  const mayOpenAddress =
+    wantsRide && (namesHotel || has(span, "otherTopic", "subject"));
   if (!span.places && !isUntagged(span) && !span.corrected && !mayOpenAddress)
     return null;
   if (has(spans[at + 1], "airline") || spans[at - 1]?.words === "air") {

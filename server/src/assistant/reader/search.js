@@ -26,6 +26,7 @@ export function carryOver(trip, category) {
     nights: keepsEnd ? trip.nights : null,
     rooms: category === "hotel" ? trip.rooms : null,
     directOnly: null,
+    sort: null,
     keywords: null,
     page: null,
   };

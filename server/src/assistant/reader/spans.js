@@ -48,6 +48,7 @@ function figureTags({ kind, word }) {
 /** "the valley" and "the airport" (code THE) are places too, but rarely meant as such. */
 function hidesKeywords(name, covered, language) {
   const [place] = name.places;
+  if (place.kind === "country") return false;
   if (place.kind !== "airport" && place.population > 50000) return false;
   return (
     !covered.slice(1).some((token) => token.capital) &&
@@ -83,7 +84,7 @@ export function tagSpans(tokens, language) {
     const span = joinSpans(parts, tags);
     span.places = places;
     span.ordinary = covered.every(({ word }) => language.ranks.has(word));
-    if (isUntagged(span) && !places && !span.ordinary) {
+    if (isUntagged(span) && !places && !span.ordinary && !span.capital) {
       span.tags = language.correctTypo(span.words) ?? tags;
       span.corrected = span.tags !== tags;
     }

@@ -101,7 +101,8 @@ function searchesForClauses(clauses, spans, state, settings) {
   return results.map((search) => {
     const [whole] = applyClause(spans, emptySearch(search.category), settings);
     const shared = carryOver({ ...whole, category: "flight" }, search.category);
-    return filledFrom(shared, search);
+    const category = search.category ?? meansFor(search, settings.locale);
+    return { ...filledFrom(shared, search), category };
   });
 }
 
@@ -133,6 +134,11 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
   const isPolite = says("thanks", "greeting") && !hasDetail;
   if (isPolite && !says("travel"))
     return noSearch(says("thanks") ? "thanks" : "greeting");
+  if (state.searches.length > 0 && says("getThere")) {
+    const stay = carryOver(state.searches.at(-1), null);
+    const [route] = applyClause(spans, stay, settings);
+    return found([carryOver(route, meansFor(route, settings.locale))]);
+  }
   if (state.searches.length > 0) {
     const staysOn =
       says(...SMALL_TALK_OF_A_SEARCH) || (says("no") && spans.length < 5);

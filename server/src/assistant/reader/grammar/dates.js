@@ -126,7 +126,7 @@ export const rangeRules = [
   ),
   rule(`date to|until|and dayArticle? ${DAY}`, ([first, link, , day]) => {
     const isRange =
-      first.date.day && (!link.and || dayOf(day) > first.date.day);
+      first.date.day && !link.for && (!link.and || dayOf(day) > first.date.day);
     return isRange && dayOf(day) && { ...first, lastDate: { day: dayOf(day) } };
   }),
 ];

@@ -37,7 +37,7 @@ function match(steps, spans, start) {
   return { captured, end };
 }
 
-function applyRule(spans, { steps, build }, settings) {
+function applyRule(spans, { steps, build }, settings, seen) {
   const result = [];
   for (let at = 0; at < spans.length;) {
     const found = match(steps, spans, at);
@@ -49,6 +49,7 @@ function applyRule(spans, { steps, build }, settings) {
         after: spans[found.end]?.tags ?? { end: true },
       });
     result.push(tags ? joinSpans(spans.slice(at, found.end), tags) : spans[at]);
+    if (tags) for (const tag of Object.keys(tags)) seen.add(tag);
     at = tags ? found.end : at + 1;
   }
   return result;
@@ -56,8 +57,15 @@ function applyRule(spans, { steps, build }, settings) {
 
 /** Runs each rule over the spans once, in order, so later rules build on earlier ones. */
 export function rewrite(spans, rules, settings) {
+  // Most rules need a tag that the message lacks, and are skipped unread.
+  const seen = new Set(spans.flatMap(({ tags }) => Object.keys(tags)));
+  const mayFit = ({ tags, optional }) =>
+    optional || tags.some((tag) => seen.has(tag));
   return rules.reduce(
-    (current, next) => applyRule(current, next, settings),
+    (current, next) =>
+      next.steps.every(mayFit)
+        ? applyRule(current, next, settings, seen)
+        : current,
     spans,
   );
 }

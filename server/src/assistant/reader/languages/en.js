@@ -6,7 +6,7 @@ const ORDINAL_UNITS =
 
 const grammar = {
   from: `from, form, frm, out of, outta, origin, (departure|origin|starting|departing) (city|location|point|station|airport|site),
-    (pick|picking|collect) (me|us) (up|) (at|in|from), (starting|start|originating|boarding) (out|off|) (in|at)`,
+    (pick|picking|collect) (me|us) (up|) (at|in|from), (taxi|cab) to come to, (starting|start|originating|boarding) (out|off|) (in|at)`,
   to: `to, into, toward, towards, destination, destination (city|of), bound for, (leave|leaving|leaves|depart|departing|departs|heading|headed) for,
     (drop|dropping) (me|us) (off|) (at|in)`,
   in: "in, at, inside, within, on, during, across, throughout, location, city of, to visit (in|around|near)",
@@ -40,6 +40,7 @@ const grammar = {
   no: "no",
   correction: `no wait, wait, actually, i mean, i meant, sorry, make (it|that), scratch that, or rather,
     no no, changed my mind, correction`,
+  therefore: "so, but",
   instead:
     "instead, (what|how) about, change (it|that|) to, switch to, make (it|that), try, rather",
   copula:
@@ -204,6 +205,7 @@ const wishes = {
     something else, other (options|ones|choices), next (three|ones|page)`,
   wayBack:
     "way back, the return (trip|journey|leg), (trip|journey) (back|home), way home, other (way|direction), reverse, and back again",
+  getThere: "(get|getting|travel) there",
   oneWay: "one way, oneway, no return",
 };
 

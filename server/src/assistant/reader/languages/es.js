@@ -131,6 +131,7 @@ const grammar = {
 export default {
   code: "es",
   wordList: "spanish",
+  marks: /[¿¡]/,
   cardinalDays: true,
   phrases: [travel, grammar],
   questions: {

@@ -130,6 +130,7 @@ const grammar = {
 export default {
   code: "fr",
   wordList: "french",
+  marks: /(^|\s)à\s|hôtel/i,
   cardinalDays: true,
   phrases: [travel, grammar],
   questions: {

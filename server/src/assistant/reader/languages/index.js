@@ -8,7 +8,13 @@ import fr from "./fr.js";
 import international from "./international.js";
 import it from "./it.js";
 
-const TAGS_WORTH_CORRECTING = ["category", "month", "weekday", "daysAhead"];
+const TAGS_WORTH_CORRECTING = [
+  "category",
+  "thing",
+  "month",
+  "weekday",
+  "daysAhead",
+];
 
 function keywordsOf(book) {
   return [...book.next]

@@ -35,6 +35,7 @@ const grammar = {
   no: "no",
   correction:
     "anzi, no aspetta, aspetta, cioè, scusa, volevo dire, intendevo, facciamo, o meglio, ho cambiato idea",
+  therefore: "quindi, ma, meglio",
   instead:
     "invece, e se, che ne dici di, piuttosto, meglio, facciamo, prova, anzi, cambia (in|con)",
   copula: "sarà, sarebbe, data",
@@ -171,6 +172,7 @@ const wishes = {
   showMore: `(mostra|mostrami|fammi vedere|dammi) (di più|altro|altri|altre), mostrane altri, altri risultati, altre (opzioni|offerte|soluzioni),
     ce ne sono (altri|altre), c'è altro, qualcos'altro`,
   wayBack: "il ritorno, (viaggio|tratta) di ritorno, al contrario, per tornare",
+  getThere: "arrivarci, come ci (arrivo|arriviamo|si arriva|vado)",
   oneWay: "(sola|solo) andata, senza ritorno",
 };
 

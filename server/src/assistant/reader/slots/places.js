@@ -17,7 +17,8 @@ function roleOf(spans, at, previous) {
   const index = cueIndex(spans, at);
   const cue = spans[index];
   const lead = spans[indexBefore(spans, Math.max(index, 0), SKIPPED)];
-  if (has(cue, "not") || (has(lead, "not") && !cue.afterPause)) return "not";
+  const isRefused = has(lead, "not") && !has(cue, "place") && !cue.afterPause;
+  if (has(cue, "not") || isRefused) return "not";
   if (has(cue, "correction", "no") && previous) return previous.role;
   if (has(cue, "and") && previous?.role === "between") return "to";
   if (has(cue, "and", "or") && has(lead, "place")) return "also";
