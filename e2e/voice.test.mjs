@@ -18,10 +18,10 @@ after(async () => {
   await backend.stop();
 });
 
-async function openChat(t, permissions = ["microphone"]) {
+async function openChat(t, options = { permissions: ["microphone"] }) {
   const app = await openApp(backend, {
     initScript: installScriptedEngines,
-    permissions,
+    ...options,
   });
   t.after(app.close);
   await signIn(app.page, backend);
@@ -109,7 +109,7 @@ test("6. Tap to stop", async (t) => {
 });
 
 test("10. Microphone permission denied", async (t) => {
-  const { page, context } = await openChat(t, []);
+  const { page, context } = await openChat(t, {});
   await context.grantPermissions([], { origin: backend.url });
   await hold(page);
   await page.getByText("Enable microphone in Settings").waitFor();
@@ -136,4 +136,22 @@ test("sliding away cancels, and a keyboard asks without holding", async (t) => {
   assert.deepEqual(await page.getByTestId("user-message").allInnerTexts(), [
     "an eSIM for Japan",
   ]);
+});
+
+test("the touch that opens the consent sheet does not answer it", async (t) => {
+  const { page, context } = await openChat(t, {
+    permissions: ["microphone"],
+    hasTouch: true,
+    isMobile: true,
+  });
+  const { x, y } = await page.getByTestId("mic-button").boundingBox();
+  const browser = await context.newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    browser.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await touch("touchStart", [{ x: x + 20, y: y + 26 }]);
+  await page.getByTestId("speech-consent-accept").waitFor();
+  await touch("touchEnd", []);
+
+  await page.getByTestId("speech-consent-decline").tap();
+  assert.equal(await page.getByTestId("voice-notice").count(), 0);
 });

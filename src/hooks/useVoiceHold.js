@@ -27,8 +27,12 @@ export default function useVoiceHold(voice, disabled) {
       return true;
     },
     onResponderMove: (event) => setHold(isAway(event) ? "away" : "on"),
-    onResponderRelease: (event) =>
-      letGo(isAway(event) ? voice.cancelHold : voice.release),
+    onResponderRelease(event) {
+      // A browser follows a touch with a click, which would land on the
+      // consent sheet that has opened under the finger.
+      event.preventDefault();
+      letGo(isAway(event) ? voice.cancelHold : voice.release);
+    },
     onResponderTerminate: () => letGo(voice.cancelHold),
   };
 

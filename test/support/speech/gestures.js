@@ -4,7 +4,7 @@ const touch = (handler, pageX = 0) =>
   act(async () => {
     const { props } = screen.getByTestId("mic-button");
     if (handler !== "onResponderGrant" || props.onStartShouldSetResponder()) {
-      props[handler]({ nativeEvent: { pageX, pageY: 0 } });
+      props[handler]({ nativeEvent: { pageX, pageY: 0 }, preventDefault() {} });
     }
   });
 
