@@ -25,9 +25,9 @@ export async function eventually(read, what = String(read)) {
 }
 
 /** Starts the real backend in a folder of its own, away from any .env. */
-export async function startBackend(env = {}) {
+export async function startBackend(env = {}, entry = serverEntry) {
   const dataDir = mkdtempSync(join(tmpdir(), "voice-travel-"));
-  const server = spawn(process.execPath, [serverEntry], {
+  const server = spawn(process.execPath, [entry], {
     cwd: dataDir,
     env: { PORT: "0", DATA_DIR: dataDir, ...env },
     stdio: ["ignore", "pipe", "inherit"],
