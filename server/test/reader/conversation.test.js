@@ -89,3 +89,11 @@ test("a place named before any category is kept", () => {
     { category: "hotel", destination: "Tokyo" },
   ]);
 });
+
+test("the way back on a weekday comes after the way out", () => {
+  const [back] = searchesOf([
+    "flight Rome to Oslo on Monday",
+    "the way back on Friday",
+  ]);
+  assert.deepEqual([back.origin, back.startDate], ["Oslo", "2027-01-15"]);
+});

@@ -93,7 +93,10 @@ export function applyClause(spans, known, settings) {
   const dates = readDates(spans, known, {
     today,
     answeredNights: answered.nights,
-    isStay: !known.category || HAS_END_DATE.includes(known.category),
+    isStay:
+      !known.category ||
+      known.category === "tour" ||
+      HAS_END_DATE.includes(known.category),
     isEndAsked:
       asksEnd &&
       !known.endDate &&
@@ -120,6 +123,6 @@ export const wayBack = (trip) => ({
   startDate: trip.endDate,
   endDate: null,
   nights: null,
-  month: trip.startDate?.slice(0, 7) ?? trip.month,
+  month: null,
   page: null,
 });

@@ -18,8 +18,11 @@ const PIECES = new RegExp(
 // A full stop after one of these does not end the sentence.
 const ABBREVIATION = /^(\d+|st|ft|mt|s|dr|sept?|oct|nov|dec|jan|feb|apr|aug)$/;
 
+/** Most words are plain already, and folding is the slow part of loading the lists. */
+export const foldWord = (word) => (/^[a-z]+$/.test(word) ? word : fold(word));
+
 function wordOf({ letters, initials, dash, digits }, raw) {
-  if (letters) return fold(letters);
+  if (letters) return foldWord(letters);
   if (initials) return fold(initials).replaceAll(" ", "");
   return dash ? "-" : (digits ?? raw);
 }

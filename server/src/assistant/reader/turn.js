@@ -39,7 +39,9 @@ function summarise(spans) {
 /** "a room" or "my bags" is a search only in talk of travel. */
 function requestsIn(spans, { searches, trip }, { says, places, known }) {
   const mentions = findMentions(spans);
-  const task = spans.findIndex((span) => has(span, "otherTask"));
+  const task = spans.findIndex((span) =>
+    has(span, "otherTask", "unsearchable"),
+  );
   const [first] = mentions;
   if (task >= 0 && !(first?.sure && first.at < task && known.length > 0))
     return [];
@@ -106,11 +108,19 @@ function searchesForClauses(clauses, spans, state, settings) {
   });
 }
 
+/** A date said with the way back is the trip's last day, so it follows the outbound one. */
 function reversed(spans, route, category, settings) {
-  const rest = spans.filter((span) => !has(span, "wayBack", "return"));
-  const back = { ...wayBack(route), category: category ?? route.category };
-  const [search] = applyClause(rest, back, { ...settings, asked: [] });
-  return found([{ ...search, month: null }]);
+  const isDated = spans.some((span) => has(span, "date"));
+  const outbound = {
+    ...route,
+    category: category ?? route.category,
+    endDate: isDated ? null : route.endDate,
+  };
+  const [trip] = applyClause(spans, outbound, {
+    ...settings,
+    asked: ["endDate"],
+  });
+  return found([wayBack(trip)]);
 }
 
 function goesToKnownPlace(spans, at) {
@@ -122,6 +132,7 @@ function goesToKnownPlace(spans, at) {
 }
 
 function withoutCategory(spans, state, settings, { says, places, known }) {
+  if (says("unsearchable")) return noSearch("travelTalk");
   if (says("otherTask", "otherTopic")) return noSearch("offTopic");
   const isAsked = settings.asked.length > 0;
   const namesPlace =

@@ -57,6 +57,9 @@ export const dateRules = [
   ),
   rule("this|next unit", ([which, { unit }]) => periodOf(which, unit)),
   rule("unit next", ([{ unit }, which]) => periodOf(which, unit)),
+  rule("weekOfMonth month", ([{ weekOfMonth }, { month }]) => ({
+    date: { day: weekOfMonth * 7 - 6, month },
+  })),
   rule("month dayArticle? ordinal", ([{ month }, , day], { before, after }) => {
     const takenByEarlierDay = before.ordinal || before.of;
     return !takenByEarlierDay && !after.month && dated(day, { month });

@@ -31,6 +31,7 @@ export const countRules = [
     children: child,
     ages,
   })),
+  rule("own|one ages", ([, { ages }]) => ages[0] < 18 && { children: 1, ages }),
   rule("own? number companion", ([, { number }]) => ({ companions: number })),
   rule("own|one quality? companion", ([, , { companion }]) => ({
     companions: companion,

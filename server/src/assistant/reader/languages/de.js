@@ -27,6 +27,7 @@ const travel = {
   books: "buchen, buche, reservieren, reserviere",
   subject: "museum, museen, wein, bootsfahrt",
   travel: "reise, reisen, urlaub, ferien, ausland, hin und zurück",
+  unsearchable: "fähre, visum, reisepass",
   otherTask:
     "erinnere, erinnerung, wecker, spiele, spiel, lied, film, übersetze, gedicht, witz, rezept",
   otherTopic:

@@ -12,7 +12,7 @@ const grammar = {
   in: "in, at, inside, within, on, during, across, throughout, location, city of, to visit (in|around|near)",
   near: "near, nearby, around, close to, next to, by, outside, not far from, walking distance (to|of|from)",
   via: "via, (stopover|stop|layover|stopping|connecting|changing|stops) (in|at|through)",
-  here: "(i am|i'm|im|we are|we're) (currently|now|) (in|at), (live|living|based) in, my (house|home) is in",
+  here: "(i am|i'm|im|we are|we're) (currently|now|) (in|at), (live|living|based) in, my (house|home) is in, (i|we|i'm|we're|i am|we are) (land|landing) (at|in)",
   leave:
     "leave, leaves, leaving, depart, departs, departing, departure, setting off, set off",
   arrive: "arrive, arrives, arriving, arrival, reach, reaching, land, landing",
@@ -99,6 +99,12 @@ const time = {
     "november, nov",
     "december, dec",
   ],
+  weekOfMonth: [
+    "(first|1st)",
+    "(second|2nd)",
+    "(third|3rd)",
+    "(fourth|last)",
+  ].map((nth) => `${nth} week (of|in)`),
   partOfMonth: "early, mid, late, (end|beginning|start|middle) of",
   weekday: [
     "monday, mon",

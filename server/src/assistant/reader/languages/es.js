@@ -26,6 +26,7 @@ const travel = {
   books: "reserva, reservar, resérvame",
   subject: "museo, museos, gastronómico, vino, barco",
   travel: "viaje, viajes, viajar, vacaciones, extranjero, ida y vuelta",
+  unsearchable: "ferry, ferri, visado, pasaporte",
   otherTask:
     "recuérdame, recordatorio, alarma, reproduce, pon, canción, película, traduce, poema, chiste, receta, queja",
   otherTopic:

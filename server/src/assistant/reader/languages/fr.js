@@ -25,6 +25,7 @@ const travel = {
   books: "réserver, réserve, réservez, réservation",
   subject: "musée, musées, gastronomique, vin, bateau, croisière",
   travel: "voyage, voyages, voyager, vacances, étranger, aller retour",
+  unsearchable: "ferry, visa, passeport",
   otherTask:
     "rappelle, rappel, alarme, réveil, joue, chanson, film, traduis, poème, blague, recette",
   otherTopic:

@@ -79,6 +79,9 @@ const time = {
     "novembre, nov",
     "dicembre, dic",
   ],
+  weekOfMonth: ["prima", "seconda", "terza", "ultima"].map(
+    (nth) => `${nth} settimana di`,
+  ),
   partOfMonth: "inizio, metà, fine, primi di",
   weekday: "lunedì martedì mercoledì giovedì venerdì sabato domenica".split(
     " ",
