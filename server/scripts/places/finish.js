@@ -5,6 +5,7 @@ import { MAX_NAME_WORDS } from "../../src/places/row.js";
 import { spellingsOf } from "./sources.js";
 
 const WELL_KNOWN_SIZE = 150_000;
+const GREAT_CITY_SIZE = 600_000;
 const SAME_SPOT_KM = 60;
 const UMLAUTS = { ä: "ae", ö: "oe", ü: "ue" };
 
@@ -70,6 +71,17 @@ function yieldToCountries(places) {
   }
 }
 
+// "Salvador" is El Salvador in French, but first of all a great city in Brazil.
+function yieldToGreatCities(country, places) {
+  const taken = places
+    .filter((place) => place.kind === "city" && place.size > GREAT_CITY_SIZE)
+    .filter((city) => city.country !== country.id)
+    .map((city) => fold(city.name));
+  country.keys = country.keys.filter(
+    (key) => key === fold(country.name) || !taken.includes(key),
+  );
+}
+
 // A town of the same name on an island or by a lake is no other destination.
 const isRival = (place, other) =>
   other.country !== place.country || !isWithin(SAME_SPOT_KM, place, other);
@@ -78,6 +90,9 @@ const isRival = (place, other) =>
 export function finishTable(places) {
   for (const place of places) place.keys = keysOf(place);
   yieldToCountries(places);
+  for (const country of places.filter((place) => place.kind === "country")) {
+    yieldToGreatCities(country, places);
+  }
   const namesakes = byKey(places);
 
   for (const place of places) {

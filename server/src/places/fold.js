@@ -14,6 +14,7 @@ const PLAIN = {
 
 /** The form in which names are compared: "L'Aquila" is "l aquila". */
 export function fold(text) {
+  if (/^[a-z0-9]*$/.test(text)) return text;
   return text
     .normalize("NFKD")
     .toLowerCase()

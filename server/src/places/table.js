@@ -21,7 +21,7 @@ rows.forEach((row, at) => {
   rowById.set(id, at);
   for (const key of keys) {
     const earlier = rowsByKey.get(key);
-    rowsByKey.set(key, earlier === undefined ? at : [earlier, at].flat());
+    rowsByKey.set(key, earlier === undefined ? at : [].concat(earlier, at));
     if (wellKnown) wellKnownKeys.add(key);
   }
 });
@@ -31,8 +31,8 @@ function placeAt(at) {
     const place = readRow(rows[at]);
     place.city = placeById(place.cityId)?.name ?? place.name;
     const stateId = stateIdOf(place);
-    place.state = stateId === place.id ? null : placeById(stateId)?.name;
-    place.state ??= null;
+    const state = stateId === place.id ? null : placeById(stateId);
+    place.state = state?.name ?? null;
     placeAtRow.set(at, Object.freeze(place));
   }
   return placeAtRow.get(at);
@@ -49,7 +49,7 @@ export const placeIds = () => [...rowById.keys()];
 
 export function placesWithKey(key) {
   const found = rowsByKey.get(key);
-  return found === undefined ? [] : [found].flat().map(placeAt);
+  return found === undefined ? [] : [].concat(found).map(placeAt);
 }
 
 export const countryOf = (place) => placeById(place?.country);

@@ -50,6 +50,7 @@ readsAs("countries, islands and regions", {
   USA: "United States, US",
   Holland: "Netherlands, NL",
   Mexico: "Mexico, MX",
+  Salvador: "Salvador, BR",
   Kreta: "Crete, GR",
   Toscana: "Tuscany, IT",
   Europe: "Europe",
