@@ -97,3 +97,31 @@ test("the way back on a weekday comes after the way out", () => {
   ]);
   assert.deepEqual([back.origin, back.startDate], ["Oslo", "2027-01-15"]);
 });
+
+describe("after a flight and an eSIM", () => {
+  const esim = {
+    ...searches[0],
+    category: "esim",
+    origin: null,
+    destination: "Portugal, PT",
+    endDate: null,
+  };
+  const reply = (found) =>
+    assistant("Here you are.", { language, searches: found, cards: [] });
+
+  test("a new category keeps the city and both dates", () => {
+    const history = [OPENING, reply(searches), "an eSIM", reply([esim])];
+    const [tour] = searchesOf([...history, "and things to do"]);
+    assert.deepEqual(
+      [tour.destination, tour.startDate, tour.endDate],
+      ["Lisbon", "2027-05-12", "2027-05-15"],
+    );
+  });
+
+  test("cheaper repeats only what has prices", () => {
+    const history = [OPENING, reply([...searches, esim])];
+    assert.deepEqual(searchesOf([...history, "cheaper"]), [
+      { ...flight, sort: "cheapest" },
+    ]);
+  });
+});

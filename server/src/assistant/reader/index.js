@@ -1,6 +1,6 @@
-import { ROUTE_CATEGORIES } from "../plan.js";
 import { applyGrammar } from "./grammar/index.js";
 import { detectLanguage, expectedLanguage } from "./language.js";
+import { remember } from "./memory.js";
 import { longestPhrase } from "./phrase-book.js";
 import { markPlaces } from "./place-names.js";
 import { tagSpans } from "./spans.js";
@@ -21,18 +21,6 @@ function questionsIn(text, language) {
     at += phrase?.length ?? 1;
   }
   return asked;
-}
-
-function remember(state, { searches, trip, language }) {
-  const route = searches.find(({ category }) =>
-    ROUTE_CATEGORIES.includes(category),
-  );
-  return {
-    language,
-    searches: searches.length > 0 ? searches : state.searches,
-    route: route ?? state.route,
-    trip: searches.length > 0 ? null : (trip ?? state.trip),
-  };
 }
 
 function readMessage(text, lastReply, state, { today, locale }) {

@@ -6,7 +6,7 @@ import { airportEnd, readPlaces } from "./slots/places.js";
 import { readWishes } from "./slots/wishes.js";
 import { has } from "./spans.js";
 
-const HAS_END_DATE = ["flight", "hotel", "car", "insurance", "esim"];
+const HAS_END_DATE = ["flight", "hotel", "tour", "car", "insurance", "esim"];
 const isRoute = (category) => !category || ROUTE_CATEGORIES.includes(category);
 
 /** What a search of another category takes over from the trip so far. */
@@ -93,10 +93,7 @@ export function applyClause(spans, known, settings) {
   const dates = readDates(spans, known, {
     today,
     answeredNights: answered.nights,
-    isStay:
-      !known.category ||
-      known.category === "tour" ||
-      HAS_END_DATE.includes(known.category),
+    isStay: !known.category || HAS_END_DATE.includes(known.category),
     isEndAsked:
       asksEnd &&
       !known.endDate &&

@@ -4,6 +4,7 @@ import { findMentions, splitClauses } from "./clauses.js";
 import { applyClause, carryOver, wayBack } from "./search.js";
 import { has, isUntagged } from "./spans.js";
 
+const PRICED = ["flight", "hotel", "tour"];
 const TRAIN_RANGE_KM = 400;
 const DETAILS =
   `date nights shift extension total adults children companions joining ages rooms
@@ -83,7 +84,7 @@ function filledFrom(shared, search) {
 }
 
 function searchesForClauses(clauses, spans, state, settings) {
-  const last = state.searches.at(-1) ?? state.trip;
+  const last = state.stay ?? state.trip;
   const results = [];
   for (const { category, spans: own } of clauses) {
     const same = state.searches.find((search) => search.category === category);
@@ -146,7 +147,7 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
   if (isPolite && !says("travel"))
     return noSearch(says("thanks") ? "thanks" : "greeting");
   if (state.searches.length > 0 && says("getThere")) {
-    const stay = carryOver(state.searches.at(-1), null);
+    const stay = carryOver(state.stay, null);
     const [route] = applyClause(spans, stay, settings);
     return found([carryOver(route, meansFor(route, settings.locale))]);
   }
@@ -154,8 +155,13 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
     const staysOn =
       says(...SMALL_TALK_OF_A_SEARCH) || (says("no") && spans.length < 5);
     if (!hasDetail && !staysOn) return noSearch("offTopic");
+    const priced = state.searches.filter(({ category }) =>
+      PRICED.includes(category),
+    );
+    const isAboutPrices = says("cheapest", "showMore") && priced.length > 0;
+    const changed = isAboutPrices ? priced : state.searches;
     return found(
-      state.searches.flatMap((search) => applyClause(spans, search, settings)),
+      changed.flatMap((search) => applyClause(spans, search, settings)),
     );
   }
   const [trip] = applyClause(spans, state.trip ?? emptySearch(null), settings);
@@ -181,10 +187,7 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
   return isTravel ? noSearch("travelTalk", trip) : noSearch("offTopic");
 }
 
-/**
- * Reads one message against the conversation: its last `searches`, its last
- * `route`, and a `trip` whose details came before any category.
- */
+/** Reads one message against what the conversation holds (see `remember`). */
 export function readTurn(spans, state, settings) {
   const summary = summarise(spans);
   const mentions = requestsIn(spans, state, summary);
