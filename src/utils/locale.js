@@ -8,8 +8,14 @@ export const phoneLocale = () => {
     : languageTag;
 };
 
-/** An IANA name. Android can give "GMT+01:00", which the backend would refuse. */
+/**
+ * An IANA name. A phone that knows only its offset gives "GMT+01:00" or
+ * "GMT+0100", which the backend would refuse, so it gets the nearest whole hour.
+ */
 export const phoneTimeZone = () => {
   const [{ timeZone }] = getCalendars();
-  return timeZone && !timeZone.includes(":") ? timeZone : "UTC";
+  if (timeZone?.includes("/")) return timeZone;
+  // These names count hours west of Greenwich, as getTimezoneOffset does.
+  const hours = Math.round(new Date().getTimezoneOffset() / 60);
+  return `Etc/GMT${hours < 0 ? "" : "+"}${hours}`;
 };
