@@ -17,10 +17,16 @@ const BACKEND_CODES = new Set([
 ]);
 const TIMEOUT_CODES = ["ECONNABORTED", "ETIMEDOUT"];
 
+// React Native on Android reports OkHttp's call timeout as a network error,
+// with the exception's message in place of the response.
+const timedOut = ({ code, request, response }) =>
+  TIMEOUT_CODES.includes(code) ||
+  (!response && request?.responseText === "timeout");
+
 /** Turns an axios error into a Failure, leaving out the request and its token. */
 export const failureOf = (error) => {
   if (error instanceof Failure) return error;
-  if (TIMEOUT_CODES.includes(error.code)) return new Failure("timeout");
+  if (timedOut(error)) return new Failure("timeout");
 
   const { data, headers } = error.response ?? {};
   const code = data?.error?.code;

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { backendAddress } from "@api/address";
+import { failureOf } from "@api/failures";
 import { createBackend } from "@api/index";
 import { createSessions } from "@storage/sessions";
 import { CODE, withFakeBackend } from "../support/fake-backend";
@@ -99,6 +100,14 @@ test("a silent backend ends in a timeout", async () => {
   await expect(hasty.readQuota(userId)).rejects.toMatchObject({
     code: "timeout",
   });
+});
+
+test.each([
+  ["timeout", "timeout"],
+  ["Failed to connect", "unreachable"],
+])("Android's network error %p reads as %s", (responseText, code) => {
+  const error = { code: "ERR_NETWORK", request: { responseText } };
+  expect(failureOf(error).code).toBe(code);
 });
 
 test("history is cut from the oldest end until the request fits", async () => {
