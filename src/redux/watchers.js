@@ -29,9 +29,11 @@ const watchPhone = (_, store) => {
     store.dispatch(connectionChanged(online));
     if (online) catchUp(store);
   });
-  // Timers stand still in the background.
+  // Timers stand still in the background, and iOS reports no network change.
   AppState.addEventListener("change", (appState) => {
-    if (appState === "active") catchUp(store);
+    if (appState !== "active") return;
+    NetInfo.refresh();
+    catchUp(store);
   });
 };
 

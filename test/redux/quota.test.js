@@ -38,6 +38,14 @@ test("the count is read again when the connection returns", async () => {
   expect(backend.requestsTo("/quota")).toHaveLength(2);
 });
 
+test("a connection that came back in the background is noticed", () => {
+  phone.setOnline(false);
+  phone.setAppState("background");
+  phone.network.isConnected = true;
+  phone.setAppState("active");
+  expect(app.getState().network.online).toBe(true);
+});
+
 describe("at the limit", () => {
   beforeEach(async () => {
     backend.users.get(EMAIL).used = 30;

@@ -9,6 +9,7 @@ export default {
   configure: (options) => {
     network.options = options;
   },
+  refresh: async () => setOnline(network.isConnected),
   addEventListener: (listener) => {
     network.listeners.add(listener);
     listener({ isConnected: network.isConnected });
