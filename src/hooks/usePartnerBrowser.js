@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Linking } from "react-native";
+import { BackHandler, Linking, Networking } from "react-native";
 import Toast from "react-native-toast-message";
 import { isHttps } from "@utils/links";
 
@@ -25,6 +25,9 @@ const usePartnerBrowser = (firstUrl) => {
     });
     return () => listener.remove();
   }, [canGoBack]);
+
+  // Android's `incognito` keeps cookies on disk until the next page opens.
+  useEffect(() => () => Networking.clearCookies(() => {}), []);
 
   const complain = (key) => Toast.show({ type: "error", text1: t(key) });
   const fail = () => setFailed(true);
@@ -55,6 +58,8 @@ const usePartnerBrowser = (firstUrl) => {
       ref: webView,
       source,
       incognito: true,
+      // The microphone was granted for questions, not for a partner's page.
+      mediaCapturePermissionGrantType: "deny",
       // WebView hands whatever this list refuses to other apps, unchecked.
       originWhitelist: ["*"],
       onShouldStartLoadWithRequest: mayLoad,

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { BackHandler, Linking, Networking } from "react-native";
 import Toast from "react-native-toast-message";
 import "@i18n/index";
 import PartnerPage from "@screens/Main/PartnerPage";
@@ -26,9 +26,17 @@ test("opens the link privately, and hands no address to other apps", () => {
   expect(page()).toMatchObject({
     source: { uri: FIRST },
     incognito: true,
+    mediaCapturePermissionGrantType: "deny",
     originWhitelist: ["*"],
   });
   expect(screen.getByText("www.partner.example")).toBeOnTheScreen();
+});
+
+test("keeps cookies while it is open, and clears them when it closes", () => {
+  goToCheckout();
+  expect(Networking.clearCookies).not.toHaveBeenCalled();
+  screen.unmount();
+  expect(Networking.clearCookies).toHaveBeenCalledTimes(1);
 });
 
 test("follows https redirects and shows the new host", () => {

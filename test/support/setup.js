@@ -14,5 +14,8 @@ jest.mock(
   "react-native-permissions",
   () => require("./speech/modules").permissionsModule,
 );
+jest.mock("react-native/Libraries/Network/RCTNetworking", () => ({
+  default: { clearCookies: jest.fn() },
+}));
 
 afterEach(phone.reset);
