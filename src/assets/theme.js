@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 export const colors = {
   ink: "#121212",
   white: "#FFFFFF",
@@ -47,7 +49,12 @@ export const radius = { tag: 6, field: 10, card: 12, bubble: 18, pill: 999 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, gutter: 15, lg: 20, xl: 28 };
 
-export const sizes = { target: 44, control: 52, column: 430 };
+export const sizes = {
+  target: 44,
+  control: 52,
+  // Large phones are wider than the preview's column, and must be filled.
+  column: Platform.select({ web: 430, default: 600 }),
+};
 
 export const effects = {
   pressed: { opacity: 0.6 },
