@@ -20,7 +20,11 @@ const ListRow = ({
 }) => (
   <View style={styles.row}>
     <Tappable
-      aria-label={joinFacts([title, figure, ...details, ...footnotes], ", ")}
+      // Gesture Handler's Pressable ignores `aria-label` on a phone.
+      accessibilityLabel={joinFacts(
+        [title, figure, ...details, ...footnotes],
+        ", ",
+      )}
       style={styles.main}
       {...props}
     >

@@ -19,7 +19,9 @@ const SliderRow = ({
     <View style={[rowStyles.row, styles.row]}>
       <Text style={styles.label}>{label}</Text>
       <Slider
-        aria-label={label}
+        // Only core components translate `aria-` props on a phone.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: format(value) }}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

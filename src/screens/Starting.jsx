@@ -7,7 +7,7 @@ const Starting = () => {
   return (
     <ActivityIndicator
       size="large"
-      aria-label={t("launch.starting")}
+      accessibilityLabel={t("launch.starting")}
       color={colors.ink}
       style={styles.spinner}
     />

@@ -46,6 +46,21 @@ test("the interface changes language at once", async () => {
   expect(await find("tab-saved")).toHaveTextContent("Salvati");
 });
 
+// Testing Library reads `aria-label` too, which these native views do not.
+test("sliders and saved rows are named for a phone's screen reader", async () => {
+  await openSignedIn((store) => store.say("hotel in Lisbon"));
+  await press("card-star");
+  await press("tab-saved");
+  expect((await find("saved-row")).props.accessibilityLabel).toMatch(
+    /^Hotel Miradouro, €384/,
+  );
+  await press("tab-settings");
+  expect((await find("voice-pitch")).props).toMatchObject({
+    accessibilityLabel: "Pitch",
+    accessibilityValue: { text: "1.0" },
+  });
+});
+
 test("deleting asks twice, and says so when the server is out of reach", async () => {
   await openSignedIn();
   await press("tab-settings");

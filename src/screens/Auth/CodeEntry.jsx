@@ -65,7 +65,10 @@ const CodeEntry = ({ navigation, route }) => {
       <CodeBoxes label={t("code.label")} value={code} onChange={edit} />
       <FieldError message={error} testID="code-error" />
       {busy && (
-        <ActivityIndicator aria-label={t("common.wait")} color={colors.ink} />
+        <ActivityIndicator
+          accessibilityLabel={t("common.wait")}
+          color={colors.ink}
+        />
       )}
       {isNoAnswer(errorCode) && code.length === CODE_LENGTH && (
         <PillButton
