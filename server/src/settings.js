@@ -4,20 +4,10 @@ import { fileURLToPath } from "node:url";
 import { parseEnv } from "node:util";
 import { modelSettings } from "./assistant/settings.js";
 import { partnerSettings } from "./partners/settings.js";
+import { matching, wholeNumber } from "./setting-readers.js";
 
 const MIN_SECRET_LENGTH = 32;
-
-const anyText = (text) => text;
-
-const wholeNumber =
-  (min, max = 1e9) =>
-  (text) => {
-    const number = Number(text);
-    if (!/^\d+$/.test(text) || number < min || number > max) {
-      throw new Error(`must be a whole number from ${min} to ${max}`);
-    }
-    return number;
-  };
+const MAX_LIMIT = 1e9;
 
 const urlWithScheme =
   (...schemes) =>
@@ -27,11 +17,6 @@ const urlWithScheme =
     }
     return text;
   };
-
-const matching = (pattern, cause) => (text) => {
-  if (!pattern.test(text)) throw new Error(cause);
-  return text;
-};
 
 function hostName(text) {
   if (isIP(text) || /^[\w.-]+$/.test(text)) return text;
@@ -53,7 +38,7 @@ function subnets(text) {
 export const settings = {
   PORT: { default: 3000, read: wholeNumber(0, 65535) },
   HOST: { default: "127.0.0.1", read: hostName },
-  DATA_DIR: { default: "./data", read: anyText },
+  DATA_DIR: { default: "./data", read: String },
   DATABASE_URL: { read: urlWithScheme("postgres", "postgresql") },
   SECRET: {
     read: matching(
@@ -69,12 +54,12 @@ export const settings = {
     ),
   },
   TRUST_PROXY: { read: subnets },
-  CODE_REQUESTS_PER_HOUR: { default: 300, read: wholeNumber(1) },
-  MODEL_CALLS_PER_DAY: { default: 20_000, read: wholeNumber(0) },
-  MAX_OPEN_CHATS: { default: 1000, read: wholeNumber(1) },
+  CODE_REQUESTS_PER_HOUR: { default: 300, read: wholeNumber(1, MAX_LIMIT) },
+  MODEL_CALLS_PER_DAY: { default: 20_000, read: wholeNumber(0, MAX_LIMIT) },
+  MAX_OPEN_CHATS: { default: 1000, read: wholeNumber(1, MAX_LIMIT) },
   PREVIEW_DIR: {
     default: fileURLToPath(new URL("../../dist", import.meta.url)),
-    read: anyText,
+    read: String,
   },
   ...modelSettings,
   ...partnerSettings,

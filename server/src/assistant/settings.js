@@ -1,20 +1,10 @@
-const TOKEN_FIELDS = ["max_completion_tokens", "max_tokens"];
+import { apiKey, decimalNumber, wholeNumber } from "../setting-readers.js";
 
-function numberBetween(min, max, { whole }) {
-  return (raw) => {
-    const value = Number(raw);
-    if (value >= min && value <= max && (!whole || Number.isInteger(value))) {
-      return value;
-    }
-    throw new Error(
-      `must be a ${whole ? "whole " : ""}number from ${min} to ${max}`,
-    );
-  };
-}
+const TOKEN_FIELDS = ["max_completion_tokens", "max_tokens"];
 
 function readModelUrl(raw) {
   if (raw === "none") return raw;
-  const url = URL.canParse(raw) ? new URL(raw) : null;
+  const url = URL.parse(raw);
   if (!url || !["http:", "https:"].includes(url.protocol)) {
     throw new Error('must be an http or https address, or "none"');
   }
@@ -28,11 +18,6 @@ function readModelUrl(raw) {
   return base;
 }
 
-function readKey(raw) {
-  if (/^[!-~]+$/.test(raw)) return raw;
-  throw new Error("must be printable ASCII with no spaces");
-}
-
 function readTokenField(raw) {
   if (TOKEN_FIELDS.includes(raw)) return raw;
   throw new Error(`must be ${TOKEN_FIELDS.join(" or ")}`);
@@ -41,16 +26,16 @@ function readTokenField(raw) {
 export const modelSettings = {
   MODEL_URL: { read: readModelUrl },
   MODEL_NAME: { read: String },
-  MODEL_KEY: { read: readKey },
+  MODEL_KEY: { read: apiKey },
   MODEL_TOKEN_FIELD: { default: TOKEN_FIELDS[0], read: readTokenField },
   MODEL_MAX_TOKENS: {
     default: 1500,
-    read: numberBetween(100, 32000, { whole: true }),
+    read: wholeNumber(100, 32000),
   },
-  MODEL_TEMPERATURE: { read: numberBetween(0, 2, { whole: false }) },
+  MODEL_TEMPERATURE: { read: decimalNumber(0, 2) },
   MODEL_TIMEOUT_MS: {
     default: 21000,
-    read: numberBetween(50, 28000, { whole: true }),
+    read: wholeNumber(50, 28000),
   },
 };
 

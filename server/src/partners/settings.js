@@ -1,16 +1,10 @@
 import { CATEGORIES } from "../assistant/plan.js";
+import { apiKey, wholeNumber } from "../setting-readers.js";
 import { commissionSetting, readTag } from "./commission.js";
 
 const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
 // What is left of a request once the model has had its longest turn.
 const MAX_DEADLINE_MS = 6500;
-
-function readKey(raw) {
-  if (!/^[!-~]+$/.test(raw)) {
-    throw new Error("must be printable ASCII with no spaces");
-  }
-  return raw;
-}
 
 function parseOrigin(raw) {
   const url = URL.parse(raw);
@@ -39,31 +33,22 @@ function readSite(raw) {
   return origin;
 }
 
-function readDeadline(raw) {
-  const milliseconds = Number(raw);
-  if (
-    !/^\d+$/.test(raw) ||
-    milliseconds < 100 ||
-    milliseconds > MAX_DEADLINE_MS
-  ) {
-    throw new Error(`must be a whole number from 100 to ${MAX_DEADLINE_MS}`);
-  }
-  return milliseconds;
-}
-
 const commissionSettings = CATEGORIES.flatMap((category) => [
   commissionSetting(category),
   commissionSetting(category, { fallback: true }),
 ]).map((name) => [name, { read: readTag }]);
 
 export const partnerSettings = {
-  FLIGHTS_KEY: { read: readKey },
+  FLIGHTS_KEY: { read: apiKey },
   FLIGHTS_URL: { read: readApiAddress },
-  HOTELS_KEY: { read: readKey },
+  HOTELS_KEY: { read: apiKey },
   HOTELS_URL: { read: readApiAddress },
   HOTELS_SITE: { read: readSite },
-  TOURS_KEY: { read: readKey },
+  TOURS_KEY: { read: apiKey },
   TOURS_URL: { read: readApiAddress },
-  PARTNER_DEADLINE_MS: { default: MAX_DEADLINE_MS, read: readDeadline },
+  PARTNER_DEADLINE_MS: {
+    default: MAX_DEADLINE_MS,
+    read: wholeNumber(100, MAX_DEADLINE_MS),
+  },
   ...Object.fromEntries(commissionSettings),
 };
