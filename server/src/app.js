@@ -58,7 +58,7 @@ export async function buildApp({
 
   const keyedHash = createKeyedHash(env);
   const { db, eraseDeleted } = await openDatabase(env);
-  const mailer = createMailer({ env, log, print });
+  const mailer = await createMailer({ env, log, print });
   const partners = createPartners({ env, log });
   const assistant = createAssistant({ env, log, partners });
   app.decorate("db", db);
