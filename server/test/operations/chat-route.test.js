@@ -6,7 +6,7 @@ import {
   startWithModel,
 } from "../support/backend.js";
 
-test("a request with only the spec's fields gets cards and the new count", async (t) => {
+test("a request with only the required fields gets cards and the new count", async (t) => {
   const traveller = await (await startBackend(t)).signIn();
   const { body } = await traveller.chat({
     text: "flights Rome to Lisbon 12 May",
