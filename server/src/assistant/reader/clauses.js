@@ -37,15 +37,22 @@ function isIncidental(spans, at) {
 }
 
 function mentionAt(spans, at, actions) {
-  const { category, thing, subject, sight } = spans[at].tags;
-  const isSight = subject || sight || spans[at].tags.place?.isSight;
+  const { category, thing, subject, everyday, sight } = spans[at].tags;
+  const isSight =
+    (subject && !everyday) || sight || spans[at].tags.place?.isSight;
   const named = category ?? thing ?? (isSight ? "tour" : null);
   if (!named) return null;
   const lead = spans[indexBefore(spans, at, [...LEAD_IN, "place"])];
   const acted = ACTIONS[named]?.some((action) => actions.has(action));
+  // "How do I get from the airport to my hotel" asks for the ride.
+  const isRideEnd =
+    named === "hotel" &&
+    isIncidental(spans, at) &&
+    ["go", "from", "to"].every((action) => actions.has(action)) &&
+    has(spans[indexBefore(spans, at, ["article", "own"])], "to", "from");
   return {
     at,
-    category: named,
+    category: isRideEnd ? "transfer" : named,
     sure: Boolean(category || acted),
     listed: has(lead, "and", "then") && !isSight,
     negated: isNegated(spans, at),

@@ -1,6 +1,8 @@
+import { markAddresses } from "./addresses.js";
 import { applyGrammar } from "./grammar/index.js";
 import { detectLanguage, expectedLanguage } from "./language.js";
 import { remember } from "./memory.js";
+import { markPersonNames } from "./person-names.js";
 import { longestPhrase } from "./phrase-book.js";
 import { markPlaces } from "./place-names.js";
 import { tagSpans } from "./spans.js";
@@ -31,12 +33,10 @@ function readMessage(text, lastReply, state, { today, locale }) {
     const { code } = expectedLanguage(hints);
     return { intent: "unknownLanguage", searches: [], language: code };
   }
-  const phrases = applyGrammar(tagSpans(tokens, language), {
-    language,
-    locale,
-  });
-  const spans = markPlaces(phrases, { text, language });
+  const tagged = markAddresses(tagSpans(tokens, language), text);
+  const phrases = applyGrammar(tagged, { language, locale });
   const asked = lastReply ? questionsIn(lastReply, language) : [];
+  const spans = markPlaces(markPersonNames(phrases, asked), { text, language });
   const turn = readTurn(spans, state, { text, asked, today, locale });
   return { ...turn, language: language.code };
 }

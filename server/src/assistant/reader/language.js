@@ -26,6 +26,7 @@ function vote(language, { word, beforePlace }) {
 }
 
 function placeNameLength(tokens, at) {
+  if (tokens[at].upper && placeByCode(tokens[at].word)) return 1;
   const words = tokens.slice(at, at + MAX_NAME_WORDS).map(({ word }) => word);
   for (let length = words.length; length > 0; length -= 1) {
     const [place] = placesNamed(words.slice(0, length).join(" "));

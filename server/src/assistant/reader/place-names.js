@@ -29,6 +29,7 @@ function surroundings(spans, at) {
   const cue =
     spans[indexBefore(spans, at, ["hesitation", "article", "copula"])];
   const afterArticle = has(previous, "article") && previous !== cue;
+  const closesRoute = has(previous, "to") && spans[at - 2]?.tags.place?.known;
   return {
     cued: has(cue, ...CUES),
     hinted:
@@ -38,12 +39,18 @@ function surroundings(spans, at) {
     afterArticle,
     // In "in nice hotels" and "to split the cost" the word is not a place.
     modifies:
+      !(closesRoute && next?.words !== "the") &&
       next?.sentence === spans[at].sentence &&
       !next.afterPause &&
       (has(next, "category", "thing") ||
         next.words === "the" ||
         (isUntagged(next) && next.ordinary && !next.places)),
-    alone: spans.every((span, index) => index === at || !isUntagged(span)),
+    alone: spans.every(
+      (span, index) =>
+        index === at ||
+        !isUntagged(span) ||
+        (span.upper && placeByCode(span.words)),
+    ),
     opensRoute: has(next, "to") && spans[at + 2]?.places !== undefined,
   };
 }
@@ -159,7 +166,10 @@ function placeAt(spans, at, { language, wordsOf, lookups, wantsRide }) {
   if (address.length > run.length) {
     return { length: address.length, text: wordsOf(address), isAddress: true };
   }
-  if (run.length > 0 && (around.cued || around.alone || around.opensRoute)) {
+  const isOnlyName =
+    around.alone &&
+    (around.hinted || !spans.some((other) => has(other, "place")));
+  if (run.length > 0 && (around.cued || isOnlyName || around.opensRoute)) {
     return { length: run.length, text: wordsOf(run), isLoose: !around.cued };
   }
   // "to the opera house" is an address for a taxi, and nothing for a flight.

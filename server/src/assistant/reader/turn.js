@@ -1,17 +1,14 @@
 import { distanceKm, resolvePlace } from "../../places/index.js";
 import { emptySearch, MAX_SEARCHES, ROUTE_CATEGORIES } from "../plan.js";
-import { findMentions, splitClauses } from "./clauses.js";
+import { splitClauses } from "./clauses.js";
+import { DETAILS, requestsIn } from "./requests.js";
 import { applyClause, carryOver, wayBack } from "./search.js";
-import { has, isUntagged } from "./spans.js";
+import { has, indexBefore, isUntagged } from "./spans.js";
 
 const PRICED = ["flight", "hotel", "tour"];
 const TRAIN_RANGE_KM = 400;
-const DETAILS =
-  `date nights shift extension total adults children companions joining ages rooms
-  direct anyStops cheapest showMore oneWay money`.split(/\s+/);
-
 const SMALL_TALK_OF_A_SEARCH =
-  "preference quality time airline travel books spot ticket thing category".split(
+  "preference quality time daypart airline carrier travel books spot ticket thing subject category".split(
     " ",
   );
 
@@ -35,40 +32,6 @@ function summarise(spans) {
   const says = (...tags) => spans.some((span) => has(span, ...tags));
   const places = spans.flatMap((span) => span.tags.place ?? []);
   return { says, places, known: places.filter((place) => place.known) };
-}
-
-/** "a room" or "my bags" is a search only in talk of travel. */
-function requestsIn(spans, { searches, trip }, { says, places, known }) {
-  const mentions = findMentions(spans);
-  const task = spans.findIndex((span) =>
-    has(span, "otherTask", "unsearchable"),
-  );
-  const [first] = mentions;
-  if (task >= 0 && !(first?.sure && first.at < task && known.length > 0))
-    return [];
-  const isOngoing = searches.length > 0;
-  if (!first || (first.incidental && isOngoing && !says("also"))) return [];
-  if (first.sure && spans[first.at].tags.category) return mentions;
-  if (says("otherTopic")) return [];
-  if (first.sure) return mentions;
-  const isAnswer = isOngoing && !first.listed && !says("instead");
-  // "One way" and "I'm staying in Rome" add to the search under way.
-  const isDetail =
-    first.category === "flight" || has(spans[first.at], "lodges");
-  const isOpen = searches.some((search) => !search.destination);
-  if (isAnswer && (isOpen || isDetail)) return [];
-  const isTravel =
-    isOngoing ||
-    trip ||
-    known.length > 0 ||
-    says("travel", "nights", "total", "rooms") ||
-    (says("date") && first.category !== "tour") ||
-    places.some(
-      (place) =>
-        !place.isAddress && !place.isLoose && first.category !== "tour",
-    ) ||
-    (!spans.some(isUntagged) && !says("own"));
-  return isTravel ? mentions : [];
 }
 
 function filledFrom(shared, search) {
@@ -132,10 +95,19 @@ function goesToKnownPlace(spans, at) {
   );
 }
 
+const pointsAtPlace = (spans) =>
+  spans.some(
+    (span, at) =>
+      span.tags.place?.known &&
+      has(spans[indexBefore(spans, at, ["article", "hesitation"])], "to"),
+  );
+
 function withoutCategory(spans, state, settings, { says, places, known }) {
   if (says("unsearchable")) return noSearch("travelTalk");
-  if (says("otherTask", "otherTopic")) return noSearch("offTopic");
-  const isAsked = settings.asked.length > 0;
+  const isAside = settings.asked.includes("aside");
+  if (says("otherTask") || (says("otherTopic") && !isAside))
+    return noSearch("offTopic");
+  const isAsked = settings.asked.some((field) => field !== "aside");
   const namesPlace =
     known.length > 0 ||
     places.some((place) =>
@@ -153,7 +125,9 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
   }
   if (state.searches.length > 0) {
     const staysOn =
-      says(...SMALL_TALK_OF_A_SEARCH) || (says("no") && spans.length < 5);
+      isAside ||
+      says(...SMALL_TALK_OF_A_SEARCH) ||
+      (says("no") && spans.length < 5);
     if (!hasDetail && !staysOn) return noSearch("offTopic");
     const priced = state.searches.filter(({ category }) =>
       PRICED.includes(category),
@@ -165,8 +139,11 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
     );
   }
   const [trip] = applyClause(spans, state.trip ?? emptySearch(null), settings);
+  // Two places among unknown words ("did Denver beat Miami") are no route.
+  const isDirected = !spans.some(isUntagged) || pointsAtPlace(spans);
   const isJourney =
-    says("travel", "ticket") ||
+    says("travel") ||
+    (says("ticket") && isDirected) ||
     spans.some((_, at) => goesToKnownPlace(spans, at));
   const countsNights = spans.some(({ tags }) => tags.nights && !tags.inDays);
   if (countsNights && known.length > 0 && !trip.origin && !isJourney) {
@@ -175,12 +152,14 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
   const isRoute =
     trip.origin &&
     trip.destination &&
-    (known.length > 1 || isJourney || state.trip);
+    ((known.length > 1 && isDirected) || isJourney || state.trip);
   if (
     isRoute ||
     (isJourney && namesPlace && (trip.destination || trip.origin))
   ) {
-    return found([{ ...trip, category: meansFor(trip, settings.locale) }]);
+    const isByAir = says("airline", "carrier");
+    const category = isByAir ? "flight" : meansFor(trip, settings.locale);
+    return found([{ ...trip, category }]);
   }
   const isTravel =
     says("travel") || (known.length > 0 && !spans.some(isUntagged));

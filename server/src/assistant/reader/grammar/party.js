@@ -32,7 +32,9 @@ export const countRules = [
     ages,
   })),
   rule("own|one ages", ([, { ages }]) => ages[0] < 18 && { children: 1, ages }),
-  rule("own? number companion", ([, { number }]) => ({ companions: number })),
+  rule("own? number quality? companion", ([, { number }]) => ({
+    companions: number,
+  })),
   rule("own|one quality? companion", ([, , { companion }]) => ({
     companions: companion,
   })),

@@ -2,15 +2,17 @@ const travel = {
   category: {
     flight:
       "vuelo, vuelos, volar, avión, aviones, (billete|boleto|pasaje) aéreo",
-    hotel:
-      "hoteles, hostal, hostales, albergue, alojamiento, alojamientos, alojarme, hospedaje, dónde (dormir|quedarme), casa rural",
-    tour: "excursión, excursiones, (visita|visitas) (guiada|guiadas), atracciones, qué (ver|visitar), (cosas|lugares) (que|para) (hacer|ver|visitar)",
+    hotel: `hoteles, hostal, hostales, albergue, alojamiento, alojamientos, alojarme, hospedaje, dónde (dormir|quedarme), casa rural,
+    hospedarme, hospedarnos, alojarnos, (sitio|lugar) (para|donde) (dormir|quedarme)`,
+    tour: `excursión, excursiones, (visita|visitas) (guiada|guiadas), atracciones, qué (ver|visitar), (cosas|lugares) (que|para) (hacer|ver|visitar),
+    qué (puedo|podemos|hay que) (ver|visitar), (sitios|lugares) (turísticos|de interés)`,
     transfer: "traslado, traslados, transfer, lanzadera, chófer",
     train: "tren, trenes, ferrocarril, ave, cercanías",
     bus: "autobuses, autocar, buses, ómnibus, guagua",
-    car: "alquiler de (coche|coches|auto|autos|carro|carros), (coche|auto|carro) de alquiler",
+    car: "(alquiler|renta) de (coche|coches|auto|autos|carro|carros), (coche|auto|carro) de alquiler",
     esim: "tarjeta sim, (plan|paquete|tarifa) de datos, datos móviles",
-    insurance: "seguro (de|médico de) (viaje|viajes|cancelación)",
+    insurance: `seguro (de|médico de) (viaje|viajes|cancelación),
+    seguro (médico|) para (viajar|un viaje|mi viaje)`,
     luggage: "consigna, consignas, guardaequipaje, guardamaletas",
   },
   thing: {
@@ -27,10 +29,11 @@ const travel = {
   subject: "museo, museos, gastronómico, vino, barco",
   travel: "viaje, viajes, viajar, vacaciones, extranjero, ida y vuelta",
   unsearchable: "ferry, ferri, visado, pasaporte",
-  otherTask:
-    "recuérdame, recordatorio, alarma, reproduce, pon, canción, película, traduce, poema, chiste, receta, queja",
-  otherTopic:
-    "el tiempo, qué tiempo, clima, llover, restaurante, mesa, banco, noticias, música, luces, luz, tráfico, qué hora es, capital, correo, calendario",
+  otherTask: `recuérdame, recordatorio, alarma, reproduce, pon, canción, película, traduce, poema, chiste, receta, queja,
+    despiértame, despertador, escuchar, avísame`,
+  otherTopic: `el tiempo, qué tiempo, clima, llover, restaurante, mesa, banco, noticias, música, luces, luz, tráfico, qué hora es, capital, correo, calendario,
+    pronóstico, frío, calor, lluvia, llueve, nieve, temperatura, distancia, diferencia horaria, zona horaria,
+    contra, partido, comida`,
   preference: "sí, vale, precio, cuánto cuesta, desayuno",
 };
 
@@ -68,6 +71,8 @@ const grammar = {
   },
   filler: `quiero, quisiera, necesito, busco, busca, búscame, buscar, dame, dime, muéstrame, hay, me, que, qué, cuál, cuándo, cómo, dónde,
     por favor, puedes, puedo, tengo, llama, llámame, pide, pídeme, consígueme, compra, comprar, ahora, hora, horario, horarios, es`,
+  introduces: "me llamo, mi nombre es, soy",
+  wants: "quiero, quisiera, necesito, busco, búscame, resérvame",
   greeting: "hola, buenos días, buenas (tardes|noches|)",
   thanks: "gracias, adiós",
   number:
@@ -117,6 +122,7 @@ const grammar = {
     "mujer, esposa, esposo, marido, pareja, novio, novia, amigo, amiga",
     "padres, amigos",
   ],
+  self: "yo y, y yo, para mí y",
   group: "somos, grupo, familia",
   ticket: "billete, billetes, boleto, boletos, pasaje, pasajes, plazas",
   room: "habitación, habitaciones",

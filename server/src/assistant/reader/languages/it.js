@@ -46,6 +46,8 @@ const grammar = {
       città, (il|al|dal|del) porto, qui, qua, lì, casa, ufficio, lavoro, mare, spiaggia, isola`,
   },
   airline: "air, airlines, airways",
+  introduces: "mi chiamo, il mio nome è, sono",
+  wants: "vorrei, voglio, cerco, serve, bisogno, trovami, prenota, prenotare",
   filler: `vorrei, voglio, vorremmo, vogliamo, devo, dobbiamo, posso, puoi, potresti, mi, ci, me, ti, si, noi, serve, servono, servirebbe,
     ho, hai, ha, abbiamo, bisogno, cerca, cerco, cercami, cercando, cerchiamo, trova, trovami, trovare, mostra, mostrami, dimmi, dammi, fammi,
     vedere, compra, comprare, comprami, acquista, acquistare, chiama, chiamami, chiamare, prendere, prendi, fare, controlla, sapere,

@@ -101,11 +101,18 @@ export function readDates(spans, known, settings) {
   dates = withSaidDays(dates, said, settings);
   const saidNights = valueOf(spans, "nights") ?? settings.answeredNights;
   if (saidNights && !said.end) dates.nights = saidNights;
+  if (saidNights && said.end && !dates.startDate) {
+    dates.startDate = addDays(dates.endDate, -saidNights);
+  }
   if (dates.nights && dates.startDate) {
     dates.endDate = addDays(dates.startDate, dates.nights);
   }
   const shift = valueOf(spans, "shift") ?? 0;
   const movesEndOnly = spans.some((span) => has(span, "return"));
+  const setsEnd = (movesEndOnly || settings.isEndAsked) && !dates.endDate;
+  if (shift > 0 && setsEnd && dates.startDate) {
+    return { ...dates, endDate: addDays(dates.startDate, shift) };
+  }
   const endShift = shift + (valueOf(spans, "extension") ?? 0);
   if (shift && dates.startDate && !movesEndOnly) {
     dates.startDate = addDays(dates.startDate, shift);

@@ -108,6 +108,11 @@ export function readPlaces(spans, category) {
   const mentions = mentionsIn(spans, category);
   const also = mentions.filter(({ role, known }) => role === "also" && known);
   const route = routeOf(mentions, category);
+  // "Denver and Houston", with no other word on where, are a route's two ends.
+  const isPair =
+    route.lone && also.length === 1 && !spans.some((span) => has(span, "or"));
+  if (isPair && ROUTE_CATEGORIES.includes(category))
+    return { origin: route.lone, destination: also[0], also: [] };
   if (!category || ROUTE_CATEGORIES.includes(category))
     return { ...route, also };
   const roles = ["instead", "in", "to", "for", "bare", "near", "here", "from"];
