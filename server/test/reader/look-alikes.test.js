@@ -67,6 +67,7 @@ describe("travel words that ask for nothing", () => {
   table([
     ["did Seattle beat Dallas"],
     ["el Valencia contra el Bilbao"],
+    ["quanti chilometri da Bari a Lecce"],
     ["a restaurant near my hotel in Oslo"],
     ["where can I buy wine in Oslo"],
     ["I want to train for a race in Oslo"],
@@ -84,6 +85,10 @@ describe("rides", () => {
     ["taxi from Gatwick to 45 5th Street", ride("Gatwick", "45 5th Street")],
     ["cab from 9B Oxford Road to Luton", ride("9B Oxford Road", "Luton")],
     ["taxi da Linate a via Torino 22", ride("Linate", "via Torino 22")],
+    [
+      ["taxi from Luton", assistant("Where to?"), "to the Olive restaurant"],
+      ride("Luton", "Olive restaurant"),
+    ],
     ["a car to take us from Gatwick to Hove", ride("Gatwick", "Hove")],
     [
       "how do I get from Gatwick to my hotel",

@@ -36,7 +36,14 @@ function readMessage(text, lastReply, state, { today, locale }) {
   const tagged = markAddresses(tagSpans(tokens, language), text);
   const phrases = applyGrammar(tagged, { language, locale });
   const asked = lastReply ? questionsIn(lastReply, language) : [];
-  const spans = markPlaces(markPersonNames(phrases, asked), { text, language });
+  const answersRide =
+    state.searches.some(({ category }) => category === "transfer") &&
+    asked.some((field) => ["origin", "destination"].includes(field));
+  const spans = markPlaces(markPersonNames(phrases, asked), {
+    text,
+    language,
+    answersRide,
+  });
   const turn = readTurn(spans, state, { text, asked, today, locale });
   return { ...turn, language: language.code };
 }

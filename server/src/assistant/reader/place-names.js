@@ -179,11 +179,12 @@ function placeAt(spans, at, { language, wordsOf, lookups, wantsRide }) {
 }
 
 /** Gives a `place` tag to each span that is meant as a place, known to the table or not. */
-export function markPlaces(spans, { text, language }) {
+export function markPlaces(spans, { text, language, answersRide }) {
   const settings = {
     language,
     wordsOf: (run) => text.slice(run[0].start, run.at(-1).end),
-    wantsRide: spans.some(({ tags }) => tags.category === "transfer"),
+    wantsRide:
+      answersRide || spans.some(({ tags }) => tags.category === "transfer"),
     lookups: { left: MOST_TYPO_LOOKUPS },
   };
   const marked = [...spans];

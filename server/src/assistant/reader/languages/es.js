@@ -3,10 +3,12 @@ const travel = {
     flight:
       "vuelo, vuelos, volar, avión, aviones, (billete|boleto|pasaje) aéreo",
     hotel: `hoteles, hostal, hostales, albergue, alojamiento, alojamientos, alojarme, hospedaje, dónde (dormir|quedarme), casa rural,
-    hospedarme, hospedarnos, alojarnos, (sitio|lugar) (para|donde) (dormir|quedarme)`,
+    hospedarme, hospedarnos, alojarnos, (sitio|lugar) (para|donde) (dormir|quedarme),
+    una pensión`,
     tour: `excursión, excursiones, (visita|visitas) (guiada|guiadas), atracciones, qué (ver|visitar), (cosas|lugares) (que|para) (hacer|ver|visitar),
     qué (puedo|podemos|hay que) (ver|visitar), (sitios|lugares) (turísticos|de interés)`,
-    transfer: "traslado, traslados, transfer, lanzadera, chófer",
+    transfer: `traslado, traslados, transfer, lanzadera, chófer,
+    (coche|auto|carro) que (me|nos) (lleve|recoja)`,
     train: "tren, trenes, ferrocarril, ave, cercanías",
     bus: "autobuses, autocar, buses, ómnibus, guagua",
     car: "(alquiler|renta) de (coche|coches|auto|autos|carro|carros), (coche|auto|carro) de alquiler",
@@ -33,7 +35,8 @@ const travel = {
     despiértame, despertador, escuchar, avísame`,
   otherTopic: `el tiempo, qué tiempo, clima, llover, restaurante, mesa, banco, noticias, música, luces, luz, tráfico, qué hora es, capital, correo, calendario,
     pronóstico, frío, calor, lluvia, llueve, nieve, temperatura, distancia, diferencia horaria, zona horaria,
-    contra, partido, comida`,
+    contra, partido, comida,
+    cuántos (kilómetros|km)`,
   preference: "sí, vale, precio, cuánto cuesta, desayuno",
 };
 

@@ -26,8 +26,8 @@ export default {
   },
   thing: {
     flight: "compagnia aerea, compagnie aeree, scalo",
-    hotel:
-      "camera, camere, stanza, stanze, appartamento, appartamenti, casa, villa, baita, dormire, soggiorno, soggiornare, doppia, matrimoniale",
+    hotel: `camera, camere, stanza, stanze, appartamento, appartamenti, casa, villa, baita, dormire, soggiorno, soggiornare, doppia, matrimoniale,
+      tripla, quadrupla`,
     tour: "attività, esperienza, esperienze, (cosa|che) (posso|possiamo|si può|c'è da|) fare, da (vedere|fare|visitare), guida, visita, visite, ingresso, ingressi",
     transfer: "trasferimento, trasferimenti, passaggio",
     train: "regionale",
@@ -65,7 +65,8 @@ export default {
     luce, luci, volume, accendi, spegni, pulisci, aspirapolvere, email, mail, traffico, indicazioni, quanto dista, distanza,
     che (ore sono|ora è), fuso orario, capitale, abitanti, presidente, vaccini, meccanico, in vendita,
     camera da letto, chi è, perché, parlami,
-    contro, risultato, vince, osteria`,
+    contro, risultato, vince, osteria,
+    quanti (chilometri|km)`,
   filler:
     "al volo, prendere il volo, treno di gomme, macchina (del caffè|fotografica)",
   preference: `con (il|la|) (bagaglio|bagagli|navetta|assicurazione|internet), bagaglio (incluso|da stiva|in stiva), colazione, parcheggio, piscina,
