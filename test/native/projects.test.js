@@ -38,6 +38,12 @@ describe("the Android project", () => {
     expect(manifest).not.toContain("usesCleartextTraffic");
   });
 
+  test("erases partner sites' storage at launch", () => {
+    expect(
+      read("android/app/src/main/java/app/voicetravel/MainApplication.kt"),
+    ).toContain('getDir("webview", MODE_PRIVATE).deleteRecursively()');
+  });
+
   test("signs a release with the builder's own key", () => {
     const gradle = read("android/app/build.gradle");
     expect(gradle).toMatch(/release \{\s+signingConfig signingConfigs.release/);
