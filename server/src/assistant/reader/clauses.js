@@ -27,11 +27,19 @@ function isNegated(spans, at) {
   );
 }
 
+/** "I arrive by train" says how, and asks for no ticket. */
+const isArrivedBy = (spans, at) =>
+  MEANS.includes(spans[at].tags.category) &&
+  has(
+    spans[indexBefore(spans, at, ["near", "in", "with", "article"])],
+    "arrive",
+  );
+
 /** "to my hotel" and "after the flight" mention a thing without asking for it. */
 function isIncidental(spans, at) {
   const index = indexBefore(spans, at, ["article", "place"]);
   const cue = spans[index];
-  if (has(cue, "own")) return true;
+  if (has(cue, "own") || isArrivedBy(spans, at)) return true;
   const isDefinite = index < at - 1 && !has(spans[index + 1], "one");
   return isDefinite && has(cue, "near", "to", "from", "in", "of");
 }

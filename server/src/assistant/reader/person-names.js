@@ -15,7 +15,7 @@ function nameLength(spans, at) {
     length += 1;
   }
   // "This is Rome to Paris" names nobody.
-  return has(spans[at + length], "to") ? 0 : length;
+  return has(spans[at + length], "to", "bound") ? 0 : length;
 }
 
 /**

@@ -6,6 +6,9 @@ export const DETAILS =
   `date nights shift extension total adults children companions joining ages rooms
   direct anyStops cheapest showMore oneWay money`.split(/\s+/);
 
+/** Things that a traveller only rents or stores: to buy a house is no search. */
+const GOODS = ["hotel", "car", "luggage"];
+
 /** In "I'm seeing a film there, so find me a hotel" the other matter is only the reason. */
 function isAskedAfresh(spans, matter, mention) {
   const between = spans.slice(matter + 1, mention.at);
@@ -27,6 +30,9 @@ function isAboutOtherMatter(spans, first, { says, known }) {
   const isRide = first.category === "transfer" && says("to", "from");
   const leads = first.sure && first.at < task && (known.length > 0 || isRide);
   if (task >= 0 && !leads && !isAskedAfresh(spans, task, first)) return true;
+  const isPurchase =
+    says("buys") && !says("room") && GOODS.includes(spans[first.at].tags.thing);
+  if (isPurchase && !first.sure) return true;
   const topic = indexOf("otherTopic");
   const isOutright =
     has(spans[first.at], "category") &&

@@ -102,6 +102,17 @@ const pointsAtPlace = (spans) =>
       has(spans[indexBefore(spans, at, ["article", "hesitation"])], "to"),
   );
 
+/** "from the airport to the centre" and "Narita into town" are rides, unless a second city is named. */
+function isAirportRide(spans, known) {
+  const isEnd = (at) =>
+    has(spans[indexBefore(spans, at, ["article"])], "to", "from", "go");
+  const spots = spans.filter((span, at) => has(span, "spot") && isEnd(at));
+  const isAirport =
+    spots.some(({ tags }) => tags.spot === "airport") ||
+    known.some((place) => place.known.kind === "airport");
+  return spots.length > 0 && isAirport && known.length < 2;
+}
+
 function withoutCategory(spans, state, settings, { says, places, known }) {
   if (says("unsearchable")) return noSearch("travelTalk");
   const isAside = settings.asked.includes("aside");
@@ -137,6 +148,9 @@ function withoutCategory(spans, state, settings, { says, places, known }) {
     return found(
       changed.flatMap((search) => applyClause(spans, search, settings)),
     );
+  }
+  if (isAirportRide(spans, known)) {
+    return found(applyClause(spans, emptySearch("transfer"), settings));
   }
   const [trip] = applyClause(spans, state.trip ?? emptySearch(null), settings);
   // Two places among unknown words ("did Denver beat Miami") are no route.

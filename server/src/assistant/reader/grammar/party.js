@@ -38,6 +38,7 @@ export const countRules = [
   rule("own|one quality? companion", ([, , { companion }]) => ({
     companions: companion,
   })),
+  rule("number couples", ([{ number }]) => ({ adults: number * 2 })),
   rule("number|one to? people", ([count]) => ({ total: countOf(count) })),
   rule("group of|for|in? number", ([, , size]) =>
     isPartySize(size) ? { total: size.number } : null,

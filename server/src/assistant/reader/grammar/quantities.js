@@ -13,7 +13,10 @@ export const measureRules = [
   rule("number|numeric currency", ([, name]) => money(name)),
   rule("currency number|numeric", ([name]) => money(name)),
   rule("in currency", ([, name]) => money(name)),
-  rule("number|numeric to? measure", () => ({ preference: true })),
+  // "10 GB" still speaks of an eSIM.
+  rule("number|numeric to? measure", ([, , { thing }]) =>
+    thing ? { thing } : { preference: true },
+  ),
   rule("pastHour number oclock?", time),
   rule("number|numeric|time oclock", time),
   rule(

@@ -2,10 +2,11 @@ const travel = {
   category: {
     flight:
       "flug, flüge, fluege, fliegen, flugzeug, flugticket, flugtickets, hinflug, rückflug, direktflug, direktflüge",
-    hotel:
-      "hotelzimmer, unterkunft, unterkünfte, übernachtung, übernachten, ferienwohnung, pension, jugendherberge, doppelzimmer, einzelzimmer",
+    hotel: `hotelzimmer, unterkunft, unterkünfte, übernachtung, übernachten, ferienwohnung, pension, jugendherberge, doppelzimmer, einzelzimmer,
+      schlafplatz, bleibe für`,
     tour: "touren, ausflug, ausflüge, führung, führungen, stadtführung, stadtrundfahrt, sehenswürdigkeiten",
-    transfer: "transfer, flughafentransfer, shuttle",
+    transfer: `transfer, flughafentransfer, shuttle,
+      (mich|uns) abholen, abholung, fahrer`,
     train:
       "zug, züge, bahn, ice, zugticket, zugtickets, bahnticket, zugverbindung, nachtzug",
     bus: "busse, fernbus, reisebus, busticket, bustickets",
@@ -17,32 +18,37 @@ const travel = {
   },
   thing: {
     hotel: "zimmer, wohnung, schlafen",
-    tour: "aktivitäten, unternehmen, besichtigen",
+    tour: `aktivitäten, unternehmen, besichtigen,
+      sehenswert, anschauen,
+      was kann man (in|auf)`,
     car: "auto, wagen",
-    insurance: "versicherung",
+    esim: "daten, handy nutzen",
+    insurance: "versicherung, versichern, versichert, krankenversicherung",
     luggage: "gepäck, koffer, rucksack, taschen",
   },
   rents: "mieten, leihen, ausleihen",
   stores: "aufbewahren, lassen, abgeben, lagern, abstellen",
+  buys: "kaufen, kaufe",
   books: "buchen, buche, reservieren, reserviere",
   subject: "museum, museen, wein, bootsfahrt",
   travel: "reise, reisen, urlaub, ferien, ausland, hin und zurück",
   unsearchable: "fähre, visum, reisepass",
   otherTask:
     "erinnere, erinnerung, wecker, spiele, spiel, lied, film, übersetze, gedicht, witz, rezept",
-  otherTopic:
-    "wetter, regnet, restaurant, tisch, bank, konto, nachrichten, musik, licht, verkehr, wie spät, hauptstadt",
+  otherTopic: `wetter, regnet, restaurant, tisch, bank, konto, nachrichten, musik, licht, verkehr, wie spät, hauptstadt,
+    konzert, theater, kino`,
   preference: "ja, preis, kostet, frühstück",
 };
 
 const grammar = {
   from: "von, vom, ab, aus",
   to: "nach, zum, zur, bis",
-  in: "in, im, auf, am, an",
+  in: "was kann man (in|auf), in, im, auf, am, an",
   near: "bei, nahe, in der nähe (von|vom|des)",
   via: "über",
   here: "(bin|sind|wohne) in",
   leave: "abfahrt, abflug",
+  arrive: "ankunft, ankommen",
   go: "fahren, fahre, fährt, komme, besuchen",
   for: "für, fuer",
   on: "am",
@@ -118,6 +124,7 @@ const grammar = {
   measure: "sterne, stunden, minuten",
   currency: { USD: "dollar", GBP: "pfund", CHF: "franken" },
   people: "person, personen, leute, reisende",
+  couples: "paare",
   adult: "erwachsene, erwachsener, erwachsenen",
   child: ["kind, baby, sohn, tochter", "kinder, kindern"],
   companion: [

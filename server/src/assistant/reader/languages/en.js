@@ -1,3 +1,4 @@
+import needs from "./en-needs.js";
 import travel from "./en-travel.js";
 
 const UNITS = "one two three four five six seven eight nine".split(" ");
@@ -65,7 +66,7 @@ const grammar = {
   wants: `need, needs, want, like, looking, find, book, reserve, recommend, suggest,
     (need|want|like|looking) to`,
   filler: `(want|wants|wanted|need|needs|like|love|have|has|able|wish|plan|planning|hoping|hope|trying|looking|how|me|you|possible) to,
-    may (i|we|be|have|need|want|not), i may, i, i'm, im, i'd, id, i'll, i've, we, me, us, you, it, its, that, them, they, one of,
+    may (i|we|be|have|need|want|not), i may, i, i'm, im, i'd, id, i'll, i've, ll, ve, re, we, me, us, you, it, its, that, them, they, one of,
     (which|that|this|another|any) one, can, could, would, will, should, do, does, did, have, has, had, was, want, need, like,
     please, find, show, search, look, looking, see, give, tell, help, make, take, buy, purchase, order, call, check, come, meet,
     use, know, let's, what, what's, when, where, which, how, but, so, if, as, now, soon, asap, right now, somewhere,
@@ -233,7 +234,7 @@ export default {
   code: "en",
   wordList: "english",
   cardinalDays: false,
-  phrases: [travel, grammar, time, party, wishes],
+  phrases: [travel, needs, grammar, time, party, wishes],
   questions: {
     origin: `from, origin, (departure|departing|starting) (city|location|station|airport|point), city (of|for your) departure,
       where (will|do|would|are) you (be|like to|want to|plan to|planning to|) (leave|leaving|depart|departing|start|starting)`,

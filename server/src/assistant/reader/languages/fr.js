@@ -1,10 +1,11 @@
 const travel = {
   category: {
     flight: "vol, vols, avion, avions",
-    hotel:
-      "auberge, auberges, hébergement, hébergements, logement, gîte, (chambre|chambres) d'hôtes, où (dormir|loger)",
+    hotel: `auberge, auberges, hébergement, hébergements, logement, gîte, (chambre|chambres) d'hôtes, où (dormir|loger),
+      passer la nuit, (me|nous|se) loger`,
     tour: "excursion, excursions, (visite|visites) (guidée|guidées), attractions, (que|quoi) (voir|visiter), choses à (faire|voir)",
-    transfer: "transfert, transferts, navette, vtc, chauffeur",
+    transfer: `transfert, transferts, navette, vtc, chauffeur,
+      (me|nous) (chercher|récupérer) à`,
     train: "train, trains, ter",
     bus: "autocar, (en|un) car",
     car: "location (de|d'une) (voiture|voitures), voiture de location",
@@ -14,22 +15,26 @@ const travel = {
   },
   thing: {
     hotel: "chambre, chambres, appartement, dormir, séjour",
-    tour: "activités, visite, visites, (que|quoi) faire",
+    tour: `activités, visite, visites, (que|quoi) faire,
+      à (voir|visiter|faire), que (peut on|puis je) (faire|voir|visiter)`,
     car: "voiture, voitures, véhicule",
-    esim: "forfait, données",
-    insurance: "assurance, assurances",
+    esim: `forfait, données,
+      rester connecté, utiliser mon (téléphone|portable)`,
+    insurance: `assurance, assurances,
+      assurer, couvert, couverte, frais médicaux`,
     luggage: "bagage, bagages, valise, valises, sac, sacs",
   },
   rents: "louer, location, loue",
   stores: "laisser, déposer, garder, stocker",
+  buys: "acheter, achète, à vendre",
   books: "réserver, réserve, réservez, réservation",
   subject: "musée, musées, gastronomique, vin, bateau, croisière",
   travel: "voyage, voyages, voyager, vacances, étranger, aller retour",
   unsearchable: "ferry, visa, passeport",
   otherTask:
     "rappelle, rappel, alarme, réveil, joue, chanson, film, traduis, poème, blague, recette",
-  otherTopic:
-    "météo, quel temps, restaurant, table, banque, actualités, musique, lumière, lumières, circulation, quelle heure est, capitale",
+  otherTopic: `météo, quel temps, restaurant, table, banque, actualités, musique, lumière, lumières, circulation, quelle heure est, capitale,
+    concert, match, théâtre, cinéma`,
   preference: "oui, prix, combien, petit déjeuner",
 };
 
@@ -41,6 +46,7 @@ const grammar = {
   via: "via, escale à",
   here: "(je suis|nous sommes|j'habite) à",
   leave: "départ, partir, pars, part, partant",
+  arrive: "arrive, arrivons, arriver",
   go: "aller, vais, allons, visiter, me rendre",
   for: "pour",
   of: "de, d, du",
@@ -109,6 +115,7 @@ const grammar = {
   measure: "étoiles, minutes",
   currency: { USD: "dollars", GBP: "livres", CHF: "francs" },
   people: "personne, personnes, passagers, voyageurs",
+  couples: "couples",
   adult: "adulte, adultes",
   child: ["enfant, bébé, fils, fille", "enfants, filles"],
   companion: [

@@ -1,3 +1,4 @@
+import needs from "./it-needs.js";
 import travel from "./it-travel.js";
 
 const grammar = {
@@ -185,7 +186,7 @@ export default {
   code: "it",
   wordList: "italian",
   cardinalDays: true,
-  phrases: [travel, grammar, time, party, wishes],
+  phrases: [travel, needs, grammar, time, party, wishes],
   questions: {
     origin: "da dove, da (quale|che), (città|stazione|aeroporto) di partenza",
     destination: "dove, destinazione, in (quale|che) città",

@@ -14,6 +14,7 @@ function cueIndex(spans, at) {
 }
 
 function roleOf(spans, at, previous) {
+  if (has(spans[at + 1], "bound")) return "to";
   const index = cueIndex(spans, at);
   const cue = spans[index];
   const lead = spans[indexBefore(spans, Math.max(index, 0), SKIPPED)];
