@@ -21,6 +21,7 @@ describe("a need described without its category", () => {
     ["we'd rather drive ourselves in Crete", "car"],
     ["a roof over my head in Turin", "hotel"],
     ["chi ci viene a prendere a Linate", "transfer"],
+    ["wo können wir in Bonn schlafen", "hotel"],
     ["qué se puede hacer en Toledo", "tour"],
   ]);
 });
@@ -54,6 +55,12 @@ describe("things to buy and events are not travel", () => {
 test("the end of a contraction is no place", () => {
   assert.deepEqual(searchesOf("I need a hotel and I'll stay 3 nights"), [
     { category: "hotel", nights: 3 },
+  ]);
+});
+
+test("'and I'm in' gives the origin", () => {
+  assert.deepEqual(searchesOf("I'd like a flight and I'm in Oslo"), [
+    { category: "flight", origin: "Oslo" },
   ]);
 });
 

@@ -40,6 +40,14 @@ function isIncidental(spans, at) {
   const index = indexBefore(spans, at, ["article", "place"]);
   const cue = spans[index];
   if (has(cue, "own") || isArrivedBy(spans, at)) return true;
+  // German puts the verb last: "in Bremen schlafen".
+  if (
+    has(cue, "in") &&
+    !has(cue, "to") &&
+    index === at - 2 &&
+    has(spans[at - 1], "place")
+  )
+    return false;
   const isDefinite = index < at - 1 && !has(spans[index + 1], "one");
   return isDefinite && has(cue, "near", "to", "from", "in", "of");
 }

@@ -43,7 +43,8 @@ export default {
     esim: `gigs, gigabytes, whatsapp, google maps, (be|go|getting) online, (phone|cell|mobile) (signal|reception|connection),
       (phone|iphone|mobile) (to work|working|will work), (my|our) phones (work|to work), local number, tethering,
       (stay|keep) in touch, have signal, (will|do|can) (i|we) (have|get) (signal|reception), wifi for, (a|an|) (huge|big|massive|high|) phone bill,
-      make calls`,
+      make calls,
+      (does|will) my phone need`,
     insurance: `(want|need|get|buy) (some|) protection, protected, protect (my|our|the) (trip|holiday|vacation),
       (if|in case) (i|we) (get|fall|am|are) (sick|ill|hurt|injured), (if|in case) (i|we) (have|need) to cancel,
       (if|in case) (something|anything) (goes wrong|happens),
@@ -62,7 +63,8 @@ export default {
     (ticket|tickets) to (see|watch)`,
   otherTask:
     "how do (planes|airplanes|trains) (fly|work), train (a|an) (model|neural|dog|puppy|cat|horse)",
-  own: "(i've|we've) (already|) (booked|got) the, (i'm|we're|i am|we are) taking the, already (booked|have|got) (my|our|the)",
+  own: `(i've|we've) (already|) (booked|got) the, (i'm|we're|i am|we are) taking the, already (booked|have|got) (my|our|the),
+    (i've|we've) (got|) a`,
   thanks:
     "(that's|that is) (all|everything) (i need|i needed|) (today|for today|)",
   couples: "couples",
