@@ -125,3 +125,12 @@ describe("after a flight and an eSIM", () => {
     ]);
   });
 });
+
+test("the way from the airport to the hotel is a transfer in mid-trip", () => {
+  const [ride] = searchesOf([
+    "a hotel in Lisbon",
+    "how do I get from the airport to the hotel",
+  ]);
+  assert.equal(ride.category, "transfer");
+  assert.match(ride.origin, /Lisbon Airport/);
+});

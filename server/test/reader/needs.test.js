@@ -73,3 +73,10 @@ test("a place before 'bound' is the destination", () => {
     { category: "flight", origin: "Oslo", destination: "Vienna" },
   ]);
 });
+
+describe("everyday talk that only sounds like a need", () => {
+  categories([
+    ["stay in touch with old friends"],
+    ["what do I do in a medical emergency"],
+  ]);
+});

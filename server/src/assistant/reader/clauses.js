@@ -74,6 +74,7 @@ function mentionAt(spans, at, actions) {
     negated: isNegated(spans, at),
     incidental:
       isIncidental(spans, at) &&
+      !isRideEnd &&
       !(acted && named === "luggage") &&
       !(isSight && actions.has("ticket")),
   };

@@ -49,7 +49,7 @@ function filledFrom(shared, search) {
 function searchesForClauses(clauses, spans, state, settings) {
   const last = state.stay ?? state.trip;
   const results = [];
-  for (const { category, spans: own } of clauses) {
+  for (const { category, spans: own } of clauses.slice(0, MAX_SEARCHES)) {
     const same = state.searches.find((search) => search.category === category);
     const base = results.at(-1) ?? same ?? last;
     const isAdded =
@@ -64,7 +64,7 @@ function searchesForClauses(clauses, spans, state, settings) {
   }
   if (clauses.length === 1) return results;
   // "a flight and a hotel in Lisbon on 12 May": what comes last is shared too.
-  return results.map((search) => {
+  return results.slice(0, MAX_SEARCHES).map((search) => {
     const [whole] = applyClause(spans, emptySearch(search.category), settings);
     const shared = carryOver({ ...whole, category: "flight" }, search.category);
     const category = search.category ?? meansFor(search, settings.locale);
