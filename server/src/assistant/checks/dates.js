@@ -1,11 +1,12 @@
-const DAY_MS = 86_400_000;
+import { DAY } from "../../durations.js";
+
 // Nobody sells further ahead, so a later date is more likely a slip than a plan.
 const MAX_DAYS_AHEAD = 730;
 const MAX_NIGHTS = 365;
 
 // Dates here are calendar days with no time zone, so all arithmetic is in UTC.
 const addDays = (date, days) =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 
 const isRealDate = (date) =>
   /^\d{4}-\d\d-\d\d$/.test(date) &&

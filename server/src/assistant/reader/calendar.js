@@ -1,7 +1,8 @@
 // Days are YYYY-MM-DD strings and the arithmetic is in UTC, so the server's own
 // time zone plays no part. "31 February" is passed on for the checks to flag.
 
-const DAY_MS = 86_400_000;
+import { DAY } from "../../durations.js";
+
 const SATURDAY = 6;
 
 const pad = (number, width = 2) => String(number).padStart(width, "0");
@@ -15,7 +16,7 @@ function timeOf(date) {
 }
 
 export function addDays(date, days) {
-  const moved = new Date(timeOf(date) + days * DAY_MS);
+  const moved = new Date(timeOf(date) + days * DAY);
   return isoDay(
     moved.getUTCFullYear(),
     moved.getUTCMonth() + 1,
@@ -24,7 +25,7 @@ export function addDays(date, days) {
 }
 
 export const daysBetween = (first, last) =>
-  (timeOf(last) - timeOf(first)) / DAY_MS;
+  (timeOf(last) - timeOf(first)) / DAY;
 
 const weekdayOf = (date) => new Date(timeOf(date)).getUTCDay() || 7;
 const exists = (date) => addDays(date, 0) === date;
